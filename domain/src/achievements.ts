@@ -1,0 +1,3 @@
+import type { FamilyRecord } from './records';
+
+export type Achievement = FamilyRecord;

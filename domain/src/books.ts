@@ -1,0 +1,5 @@
+import type { FamilyRecord } from './records';
+
+export const bookErrors = {};
+
+export type Book = FamilyRecord;

@@ -1,0 +1,5 @@
+import type { FamilyRecord } from './records';
+
+export const deadlineErrors = {};
+
+export type Deadline = FamilyRecord;
