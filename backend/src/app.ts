@@ -1,0 +1,32 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { MissingError } from './errors';
+import { answerWithError } from './middleware/errors';
+import { rateLimits } from './middleware/rate-limits';
+import { logRequest } from './middleware/request-log';
+import { ROUTERS } from './modules/routers';
+import type { Runtime } from './runtime';
+
+declare module 'express-serve-static-core' {
+  interface Locals {
+    runtime: Runtime;
+  }
+}
+
+export function createApp(runtime: Runtime): Express {
+  const app = express();
+  app.locals.runtime = runtime;
+  app.set('trust proxy', runtime.settings.TRUST_PROXY ?? false);
+  // Phones follow the change feed, so nothing would ever send an ETag back.
+  app.set('etag', false);
+
+  app.use(logRequest, helmet(), compression(), express.json({ limit: '100kb' }));
+  app.use(rateLimits(runtime.settings));
+  for (const [prefix, router] of Object.entries(ROUTERS)) app.use(prefix, router);
+  app.use(() => {
+    throw new MissingError();
+  });
+  app.use(answerWithError);
+  return app;
+}

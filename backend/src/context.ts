@@ -1,0 +1,46 @@
+import type { Family } from '@duckrow/domain/families';
+import type { Member } from '@duckrow/domain/members';
+import type { Instant } from '@duckrow/domain/time/instants';
+import type { Db } from './db/connection';
+import type { Session } from './modules/sessions/sessions.table';
+import type { Runtime } from './runtime';
+
+/** Work that must wait until the transaction is on disk: files, pushes and waking other phones. */
+type Effect = (runtime: Runtime) => void;
+
+export interface Context {
+  db: Db;
+  now: Instant;
+  afterCommit: (effect: Effect) => void;
+}
+
+/** Work on one family, with or without a caller. */
+export interface FamilyScope extends Context {
+  family: Family;
+}
+
+/** A request from someone who is signed in and may not have joined a family yet. */
+export interface AccountContext extends Context {
+  session: Session;
+  member: Member | null;
+  family: Family | null;
+}
+
+/** A request from a member of a family. */
+export interface FamilyContext extends FamilyScope {
+  session: Session;
+  member: Member;
+}
+
+/** Runs work in one transaction, and then the effects that it asked for. */
+export function transact<Result>(runtime: Runtime, work: (context: Context) => Result): Result {
+  const effects: Effect[] = [];
+  const context: Context = {
+    db: runtime.db,
+    now: runtime.clock.now(),
+    afterCommit: (effect) => effects.push(effect),
+  };
+  const result = runtime.db.$client.transaction(work).immediate(context);
+  for (const effect of effects) effect(runtime);
+  return result;
+}

@@ -1,0 +1,7 @@
+import type { Reviewable } from '../submissions/submissions.reviewable';
+
+export const reviewableAchievement: Reviewable = {
+  titleOf: () => '',
+  follow: () => {},
+  listCurrent: () => [],
+};

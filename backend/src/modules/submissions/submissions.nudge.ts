@@ -1,0 +1,3 @@
+import type { FamilyScope } from '../../context';
+
+export function nudgeAboutWaitingPhotos(_scope: FamilyScope): void {}

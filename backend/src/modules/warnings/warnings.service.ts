@@ -1,0 +1,3 @@
+import type { FamilyScope } from '../../context';
+
+export function pushUnscheduledWarnings(_scope: FamilyScope): void {}
