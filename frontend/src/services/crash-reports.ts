@@ -1,0 +1,4 @@
+export interface CrashReports {
+  identify: (memberId: string | null) => void;
+  record: (error: Error) => void;
+}

@@ -1,0 +1,17 @@
+export type Unsubscribe = () => void;
+
+/** The small things that the operating system tells the app or does for it. */
+export interface System {
+  newId: () => string;
+  /** Language codes such as `de`, most wanted first. */
+  preferredLanguages: () => string[];
+  timeZone: () => string;
+  uses24HourClock: () => boolean;
+  /** The app has come to the front (true) or left it (false). */
+  onActiveChange: (handler: (isActive: boolean) => void) => Unsubscribe;
+  onConnectionChange: (handler: (isConnected: boolean) => void) => Unsubscribe;
+  tapHaptic: () => void;
+  share: (text: string) => Promise<void>;
+  openSettings: () => Promise<void>;
+  restart: () => Promise<void>;
+}
