@@ -1,15 +1,20 @@
 import { z } from 'zod';
+import { codeField } from './fields';
 import { plainForm } from './typed-text';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
+export const SIGN_IN_CODE_LENGTH = 8;
+export const SIGN_IN_CODE_MINUTES = 15;
 
 export const accountErrors = {
   'wrong-credentials': 'The e-mail address or the password is wrong.',
   'email-taken': 'An account with this e-mail address exists already.',
+  'wrong-password': 'The current password is wrong.',
+  'no-password': 'An account without an e-mail address signs in by code and has no password.',
 };
 
-const emailField = z
+export const emailField = z
   .string()
   .overwrite(plainForm)
   .toLowerCase()
@@ -18,12 +23,26 @@ const emailField = z
 
 // Keyboards differ in how they compose an accented letter; the password must match on all of them.
 const typedPassword = z.string().normalize('NFC').max(MAX_PASSWORD_LENGTH);
+const chosenPassword = typedPassword.min(MIN_PASSWORD_LENGTH);
 
-export const signUpSchema = z.object({ email: emailField, password: typedPassword.min(MIN_PASSWORD_LENGTH) });
+export const signUpSchema = z.object({ email: emailField, password: chosenPassword });
 export const signInSchema = z.object({ email: emailField, password: typedPassword.min(1) });
+export const codeSignInSchema = z.object({ code: codeField });
+export const passwordChangeSchema = z.object({
+  /** Not needed just after signing in by code. */
+  currentPassword: typedPassword.min(1).optional(),
+  newPassword: chosenPassword,
+});
 
 export type Credentials = z.output<typeof signUpSchema>;
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
 
 export interface SessionGrant {
   token: string;
+}
+
+/** The answer of `POST /auth/code`. */
+export interface CodeSessionGrant extends SessionGrant {
+  /** Whether this device may now, once, set a new password without the old one. */
+  mayResetPassword: boolean;
 }

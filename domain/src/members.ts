@@ -1,16 +1,18 @@
 import { z } from 'zod';
-import { requiredText } from './fields';
+import { idField, requiredText } from './fields';
 import { LANGUAGES, type Language } from './languages';
 import { NOTIFICATION_TOPICS, type NotificationTopic } from './notifications';
-import type { FamilyRecord } from './records';
-import type { Instant } from './time/instants';
+import type { FamilyRecord, Origin } from './records';
+import { DAY, timeBetween, type Instant } from './time/instants';
 
 export const MAX_MEMBERS = 20;
 const MAX_NAME_LENGTH = 30;
+const NEW_PARENT_DAYS = 7;
 
 export const memberErrors = {
   'member-limit': `A family can have at most ${MAX_MEMBERS} members.`,
   'not-a-child': 'This can only be set for a child.',
+  'parent-stays': `A parent can be removed only by an earlier one, within ${NEW_PARENT_DAYS} days of joining.`,
 };
 
 export type Role = 'parent' | 'child';
@@ -36,6 +38,8 @@ export const profileSchema = z.object({
   language: z.enum(LANGUAGES),
 });
 
+export const newChildSchema = profileSchema.partial({ language: true }).extend({ id: idField });
+
 export const memberEditSchema = profileSchema
   .extend({
     mutedTopics: z.array(z.enum(NOTIFICATION_TOPICS)).max(NOTIFICATION_TOPICS.length),
@@ -44,7 +48,43 @@ export const memberEditSchema = profileSchema
   .partial();
 
 export type Profile = z.output<typeof profileSchema>;
+export type NewChild = z.output<typeof newChildSchema>;
 export type MemberEdit = z.output<typeof memberEditSchema>;
+
+type Newcomer = Profile & Pick<Member, 'id' | 'role' | 'authUserId' | 'hasEmail'>;
+
+export function buildMember(newcomer: Newcomer, { family, now }: Pick<Origin, 'family' | 'now'>): Member {
+  return {
+    ...newcomer,
+    familyId: family.id,
+    points: 0,
+    mutedTopics: [],
+    hearsChildren: false,
+    joinedAt: now,
+  };
+}
+
+/** A child whom a parent adds. `authUserId` is blank until the server has made their account. */
+export function buildChild(input: NewChild, origin: Origin): Member {
+  const language = input.language ?? origin.member.language;
+  return buildMember({ ...input, language, role: 'child', authUserId: '', hasEmail: false }, origin);
+}
+
+export function applyMemberEdit(member: Member, edit: MemberEdit): Member {
+  return { ...member, ...edit };
+}
+
+/** Whether a member may change another's name, colour and language. */
+export function mayEditProfile(editor: Member, member: Member): boolean {
+  return editor.id === member.id || (editor.role === 'parent' && member.role === 'child');
+}
+
+/** A parent may remove a child, and for a week a parent who joined after them. */
+export function mayRemove(remover: Member, member: Member, now: Instant): boolean {
+  if (remover.role !== 'parent') return false;
+  if (member.role === 'child') return true;
+  return remover.joinedAt < member.joinedAt && timeBetween(member.joinedAt, now) < NEW_PARENT_DAYS * DAY;
+}
 
 /** Whether a member may send photos and add records in a child's name. */
 export function mayActFor(member: Member, child: Member): boolean {

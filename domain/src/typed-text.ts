@@ -25,6 +25,6 @@ export function plainCode(typed: string): string {
 /** Reads a typed whole number, with or without thousands separators. Anything else is NaN. */
 export function parseWholeNumber(typed: string): number {
   const text = plainForm(typed);
-  const isWhole = /^\d+$/.test(text) || /^\d{1,3}([ ,.'\u066c]\d{2,3})*[ ,.'\u066c]\d{3}$/.test(text);
+  const isWhole = /^\d+$/.test(text) || /^[1-9]\d{0,2}([ ,.'\u066c]\d{2,3})*[ ,.'\u066c]\d{3}$/.test(text);
   return isWhole ? Number(text.replace(/\D/g, '')) : NaN;
 }

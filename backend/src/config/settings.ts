@@ -7,8 +7,8 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   DATA_DIR: z.string().default('data'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  /** The proxies whose `X-Forwarded-For` is believed: addresses or subnets, separated by commas. */
-  TRUST_PROXY: z.string().optional(),
+  /** The proxies whose `X-Forwarded-For` is believed: how many, or their addresses or subnets with commas. */
+  TRUST_PROXY: z.union([z.coerce.number().int().min(0), z.string()]).optional(),
   SIGN_UPS_PER_HOUR: positiveCount.default(100),
   WRONG_PASSWORDS_PER_HOUR: positiveCount.default(10),
   WRONG_CODES_PER_HOUR: positiveCount.default(10),

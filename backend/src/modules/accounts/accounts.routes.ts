@@ -1,8 +1,13 @@
-import { signInSchema, signUpSchema } from '@duckrow/domain/accounts';
+import { codeSignInSchema, passwordChangeSchema, signInSchema, signUpSchema } from '@duckrow/domain/accounts';
 import { Router } from 'express';
+import { asAccount, callerOf } from '../../middleware/caller';
+import { codeJudge, passwordJudge } from '../../middleware/guess-limits';
 import { accountRoute } from '../../middleware/handlers';
+import { deleteOwnData } from '../deletion/deletion.service';
 import { describeMembership } from '../families/families.service';
-import { deleteSession } from '../sessions/sessions.repository';
+import { signOut } from '../sessions/sessions.service';
+import { signInByCode } from './accounts.codes';
+import { applyPasswordChange, preparePasswordChange } from './accounts.password';
 import { signIn, signUp } from './accounts.service';
 
 export const authRoutes = Router();
@@ -12,14 +17,28 @@ authRoutes.post('/signup', async (request, response) => {
 });
 
 authRoutes.post('/login', async (request, response) => {
-  response.json(await signIn(request.app.locals.runtime, signInSchema.parse(request.body)));
+  const credentials = signInSchema.parse(request.body);
+  const judge = passwordJudge(request, credentials.email);
+  response.json(await signIn(request.app.locals.runtime, credentials, judge));
 });
 
-authRoutes.post(
-  '/logout',
-  accountRoute(({ db, session }) => deleteSession(db, session.id)),
-);
+authRoutes.post('/code', async (request, response) => {
+  const { code } = codeSignInSchema.parse(request.body);
+  response.json(await signInByCode(request.app.locals.runtime, code, codeJudge(request)));
+});
+
+authRoutes.post('/logout', accountRoute(signOut));
 
 export const meRoutes = Router();
 
 meRoutes.get('/', accountRoute(describeMembership));
+meRoutes.delete('/', accountRoute(deleteOwnData));
+
+meRoutes.post('/password', async (request, response) => {
+  const { session } = callerOf(request);
+  const change = passwordChangeSchema.parse(request.body);
+  const judge = passwordJudge(request, session.accountId);
+  const account = await preparePasswordChange(request.app.locals.runtime, session, change, judge);
+  asAccount(request, (context) => applyPasswordChange(context, account));
+  response.status(204).end();
+});

@@ -3,6 +3,7 @@ import type { Credentials, SessionGrant } from '@duckrow/domain/accounts';
 import { hash, verify } from '@node-rs/argon2';
 import { transact } from '../../context';
 import { ApiError, RuleError } from '../../errors';
+import type { Judge } from '../../middleware/guess-limits';
 import type { Runtime } from '../../runtime';
 import { startSession } from '../sessions/sessions.service';
 import { findAccountByEmail, saveAccount } from './accounts.repository';
@@ -24,9 +25,18 @@ async function isRightPassword(passwordHash: string | null | undefined, password
   return false;
 }
 
-export async function signIn(runtime: Runtime, { email, password }: Credentials): Promise<SessionGrant> {
-  const account = findAccountByEmail(runtime.db, email);
-  const isRight = await isRightPassword(account?.passwordHash, password);
-  if (!account || !isRight) throw new ApiError(401, 'wrong-credentials');
-  return transact(runtime, (context) => startSession(context, account.id));
+export async function signIn(
+  runtime: Runtime,
+  { email, password }: Credentials,
+  judge: Judge,
+): Promise<SessionGrant> {
+  const checkedHash = findAccountByEmail(runtime.db, email)?.passwordHash;
+  const isRight = await judge(() => isRightPassword(checkedHash, password));
+  return transact(runtime, (context) => {
+    // The password may have been changed, or the account deleted, during the check.
+    const account = findAccountByEmail(context.db, email);
+    if (!isRight || !account || account.passwordHash !== checkedHash)
+      throw new ApiError(401, 'wrong-credentials');
+    return startSession(context, account.id);
+  });
 }

@@ -9,3 +9,12 @@ export const accounts = sqliteTable('accounts', {
 });
 
 export type Account = typeof accounts.$inferSelect;
+
+/** An account's one open sign-in code. */
+export const signInCodes = sqliteTable('signInCodes', {
+  id: text()
+    .primaryKey()
+    .references(() => accounts.id, { onDelete: 'cascade' }),
+  codeHash: text().notNull().unique(),
+  expiresAt: text().notNull(),
+});

@@ -25,6 +25,12 @@ import {
 // No 0, O, 1, I or L, which people mistake for each other.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
+/** The family and role that a code leads to. */
+interface Invitation {
+  family: Family;
+  role: Role;
+}
+
 export function randomCode(length: number): string {
   return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 }
@@ -52,14 +58,19 @@ export function inviteParent({ db, now, family, member }: FamilyContext): OneTim
   return { code, expiresAt };
 }
 
-/** The family and role that a code leads to. A parent's code is used up by this. */
-export function redeemInviteCode({ db, now }: Context, code: string): { family: Family; role: Role } {
+export function findInvitation({ db, now }: Context, code: string): Invitation | undefined {
   const family = findFamilyByCode(db, code);
   if (family && now < family.inviteExpiresAt) return { family, role: 'child' };
 
   const invite = findParentInvite(db, hashSecret(code));
   const invitingFamily = invite && now < invite.expiresAt && findFamily(db, invite.id);
-  if (!invitingFamily) throw new MissingError('wrong-code');
-  deleteParentInvite(db, invitingFamily.id);
-  return { family: invitingFamily, role: 'parent' };
+  return invitingFamily ? { family: invitingFamily, role: 'parent' } : undefined;
+}
+
+/** A parent's code is used up by this; the family's code is not. */
+export function redeemInviteCode(context: Context, code: string): Invitation {
+  const invitation = findInvitation(context, code);
+  if (!invitation) throw new MissingError('wrong-code');
+  if (invitation.role === 'parent') deleteParentInvite(context.db, invitation.family.id);
+  return invitation;
 }

@@ -35,3 +35,8 @@ export function saveFamily(context: Context, family: Family): Family {
 export function deleteParentInvite(db: Db, familyId: string): void {
   db.delete(parentInvites).where(eq(parentInvites.id, familyId)).run();
 }
+
+/** Every row that belongs to the family goes with it. */
+export function deleteFamilyRow(db: Db, id: string): void {
+  db.delete(families).where(eq(families.id, id)).run();
+}

@@ -1,7 +1,8 @@
 import type { Member } from '@duckrow/domain/members';
+import { eq } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
 import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
-import { logChange } from '../sync/sync.repository';
+import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { members } from './members.table';
 
@@ -28,4 +29,9 @@ export function saveMember(scope: FamilyScope, member: Member): Member {
   upsertMember(scope.db, member);
   logChange(scope, memberSource, member);
   return member;
+}
+
+export function deleteMemberRow(scope: FamilyScope, id: string): void {
+  scope.db.delete(members).where(eq(members.id, id)).run();
+  logRemoval(scope, 'members', id);
 }

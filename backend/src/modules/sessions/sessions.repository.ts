@@ -1,11 +1,11 @@
 import type { Instant } from '@duckrow/domain/time/instants';
-import { eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connection';
 import { prepared, upsertInto } from '../../db/statements';
 import { alarms } from '../alarms/alarms.table';
 import { families } from '../families/families.table';
 import { members } from '../members/members.table';
-import { sessions } from './sessions.table';
+import { sessions, type Session } from './sessions.table';
 
 export const saveSession = upsertInto(sessions);
 
@@ -23,6 +23,16 @@ export const selectCaller = prepared((db) =>
 
 export function deleteSession(db: Db, id: string): void {
   db.delete(sessions).where(eq(sessions.id, id)).run();
+}
+
+export function deleteSessionsOfAccount(db: Db, accountId: string): void {
+  db.delete(sessions).where(eq(sessions.accountId, accountId)).run();
+}
+
+export function deleteOtherSessions(db: Db, kept: Session): void {
+  db.delete(sessions)
+    .where(and(eq(sessions.accountId, kept.accountId), ne(sessions.id, kept.id)))
+    .run();
 }
 
 export function deleteSessionsUnusedSince(db: Db, cutoff: Instant): void {

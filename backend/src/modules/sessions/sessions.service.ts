@@ -3,10 +3,10 @@ import type { SessionGrant } from '@duckrow/domain/accounts';
 import type { Family } from '@duckrow/domain/families';
 import type { Member } from '@duckrow/domain/members';
 import { addTime, DAY, timeBetween, type Instant } from '@duckrow/domain/time/instants';
-import type { Context } from '../../context';
+import type { AccountContext, Context } from '../../context';
 import type { Db } from '../../db/connection';
 import { ApiError } from '../../errors';
-import { deleteSessionsUnusedSince, saveSession, selectCaller } from './sessions.repository';
+import { deleteSession, deleteSessionsUnusedSince, saveSession, selectCaller } from './sessions.repository';
 import type { Session } from './sessions.table';
 
 const MAX_IDLE_TIME = 365 * DAY;
@@ -23,9 +23,13 @@ export function hashSecret(secret: string): string {
   return hash('sha256', secret, 'base64url');
 }
 
-export function startSession({ db, now }: Context, accountId: string): SessionGrant {
+export function startSession(
+  { db, now }: Context,
+  accountId: string,
+  mayResetUntil: Instant | null = null,
+): SessionGrant {
   const token = randomBytes(32).toString('base64url');
-  saveSession(db, { id: hashSecret(token), accountId, lastUsedAt: now });
+  saveSession(db, { id: hashSecret(token), accountId, lastUsedAt: now, mayResetUntil });
   return { token };
 }
 
@@ -37,6 +41,16 @@ export function identifyCaller(db: Db, token: string | undefined, now: Instant):
   // Noting use once a day keeps nearly every read free of a disk write.
   if (idleTime > DAY) saveSession(db, { ...caller.session, lastUsedAt: now });
   return caller;
+}
+
+/** Has the family's waiting syncs look again, so that a device whose session has ended hears of it at once. */
+export function recheckWaitingDevices({ family, afterCommit }: AccountContext): void {
+  if (family) afterCommit((runtime) => runtime.waitingSyncs.wake(family.id));
+}
+
+export function signOut(context: AccountContext): void {
+  deleteSession(context.db, context.session.id);
+  recheckWaitingDevices(context);
 }
 
 export function sweepIdleSessions({ db, now }: Context): void {

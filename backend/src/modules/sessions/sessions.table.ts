@@ -11,6 +11,8 @@ export const sessions = sqliteTable(
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
     lastUsedAt: text().notNull(),
+    /** Until when a device that signed in by code may set a password without the old one. */
+    mayResetUntil: text(),
   },
   (table) => [index('sessions_by_account').on(table.accountId)],
 );
