@@ -1,9 +1,28 @@
 import type { Countdown } from '@duckrow/domain/countdowns';
+import { eq } from 'drizzle-orm';
+import type { FamilyScope } from '../../context';
+import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
+import { countdowns } from './countdowns.table';
+
+const selectByFamily = selectAllBy(countdowns, countdowns.familyId);
+const upsertCountdown = upsertInto(countdowns);
 
 export const countdownSource: RecordSource<Countdown> = {
   collection: 'countdowns',
-  find: () => undefined,
-  listCurrent: () => [],
-  audienceOf: () => [],
+  find: selectOneBy(countdowns, countdowns.id),
+  listCurrent: ({ db, family }) => selectByFamily(db, family.id),
+  audienceOf: () => 'everyone',
 };
+
+export function saveCountdown(scope: FamilyScope, countdown: Countdown): Countdown {
+  upsertCountdown(scope.db, countdown);
+  logChange(scope, countdownSource, countdown);
+  return countdown;
+}
+
+export function deleteCountdownRow(scope: FamilyScope, id: string): void {
+  scope.db.delete(countdowns).where(eq(countdowns.id, id)).run();
+  logRemoval(scope, 'countdowns', id);
+}

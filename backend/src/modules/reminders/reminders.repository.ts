@@ -1,9 +1,29 @@
 import type { Reminder } from '@duckrow/domain/reminders';
+import { eq } from 'drizzle-orm';
+import type { FamilyScope } from '../../context';
+import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
+import { reminders } from './reminders.table';
+
+export const listRemindersFor = selectAllBy(reminders, reminders.targetMemberId);
+const selectByFamily = selectAllBy(reminders, reminders.familyId);
+const upsertReminder = upsertInto(reminders);
 
 export const reminderSource: RecordSource<Reminder> = {
   collection: 'reminders',
-  find: () => undefined,
-  listCurrent: () => [],
-  audienceOf: () => [],
+  find: selectOneBy(reminders, reminders.id),
+  listCurrent: ({ db, family }) => selectByFamily(db, family.id),
+  audienceOf: (reminder) => [reminder.targetMemberId],
 };
+
+export function saveReminder(scope: FamilyScope, reminder: Reminder): Reminder {
+  upsertReminder(scope.db, reminder);
+  logChange(scope, reminderSource, reminder);
+  return reminder;
+}
+
+export function deleteReminderRow(scope: FamilyScope, id: string): void {
+  scope.db.delete(reminders).where(eq(reminders.id, id)).run();
+  logRemoval(scope, 'reminders', id);
+}
