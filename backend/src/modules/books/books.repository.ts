@@ -1,9 +1,30 @@
 import type { Book } from '@duckrow/domain/books';
+import { eq } from 'drizzle-orm';
+import type { FamilyScope } from '../../context';
+import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
+import { books } from './books.table';
+
+export const listBooksOfChild = selectAllBy(books, books.childId);
+export const listBooksCreatedBy = selectAllBy(books, books.createdBy);
+const selectByFamily = selectAllBy(books, books.familyId);
+const upsertBook = upsertInto(books);
 
 export const bookSource: RecordSource<Book> = {
   collection: 'books',
-  find: () => undefined,
-  listCurrent: () => [],
-  audienceOf: () => [],
+  find: selectOneBy(books, books.id),
+  listCurrent: ({ db, family }) => selectByFamily(db, family.id),
+  audienceOf: () => 'everyone',
 };
+
+export function saveBook(scope: FamilyScope, book: Book): Book {
+  upsertBook(scope.db, book);
+  logChange(scope, bookSource, book);
+  return book;
+}
+
+export function deleteBookRow(scope: FamilyScope, id: string): void {
+  scope.db.delete(books).where(eq(books.id, id)).run();
+  logRemoval(scope, 'books', id);
+}

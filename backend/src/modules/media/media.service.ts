@@ -39,6 +39,11 @@ export function releaseMedia(scope: FamilyScope, recordId: string): void {
   for (const upload of listUploadsOfRecord(scope.db, recordId)) deleteUpload(scope, upload);
 }
 
+/** Passes a record's files to another record, whose visibility they follow from then on. */
+export function handOverMedia({ db }: FamilyScope, recordId: string, newOwner: MediaOwner): void {
+  for (const upload of listUploadsOfRecord(db, recordId)) saveUpload(db, { ...upload, ...newOwner });
+}
+
 export function forgetMemberInMedia(scope: FamilyScope, memberId: string): void {
   const unattached = listUploadsByMember(scope.db, memberId).filter((upload) => !upload.recordId);
   for (const upload of unattached) deleteUpload(scope, upload);
