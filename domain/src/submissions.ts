@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { approvalPointsSchema } from './competitions/approval-points';
+import type { ErrorCode } from './errors';
 import { dateField, idField, instantField, mediaPathField, noteField } from './fields';
 import type { FamilyRecord, Origin } from './records';
 import type { Task } from './tasks';
@@ -12,6 +14,8 @@ export const submissionErrors = {
   'already-decided': 'Another verdict on this photo came first.',
   'undo-too-late': `A verdict can be undone for ${UNDO_MINUTES} minutes.`,
   'undo-resubmitted': 'A newer photo has been sent since this verdict.',
+  'undo-points-final': 'The points that came with this approval belong to a competition that has finished.',
+  'points-sent-before': 'These points have been sent before, and are not counted again.',
 };
 
 export type SubmissionKind = 'task' | 'job' | 'achievement';
@@ -71,9 +75,16 @@ export const newSubmissionSchema = z.discriminatedUnion('kind', [
 ]);
 
 export const reviewSchema = z.object({ comment: noteField.optional() });
+export const approvalSchema = reviewSchema.extend({ points: approvalPointsSchema.nullish() });
 
 export type NewSubmission = z.output<typeof newSubmissionSchema>;
 export type Review = z.output<typeof reviewSchema>;
+export type Approval = z.output<typeof approvalSchema>;
+
+export interface ApprovalAnswer extends Submission {
+  /** Why the points that came with the approval were not counted. The approval stands all the same. */
+  pointsRefusal?: ErrorCode;
+}
 
 export function buildSubmission(
   proof: Proof & Pick<Submission, 'childId' | 'tryNumber'>,

@@ -1,6 +1,6 @@
 import type { ProofSubject, Submission } from '@duckrow/domain/submissions';
 import { HISTORY_PAGE_SIZE, type HistoryQuery } from '@duckrow/domain/sync';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
 import type { Db } from '../../db/connection';
 import { olderThanPage } from '../../db/history';
@@ -8,7 +8,7 @@ import { prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/stateme
 import { media, type Upload } from '../media/media.table';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { Visibility } from '../sync/sync.source';
-import { submissions } from './submissions.table';
+import { nudgedPhotos, submissions } from './submissions.table';
 
 export const findSubmission = selectOneBy(submissions, submissions.id);
 export const listSubmissionsOfItem = selectAllBy(submissions, submissions.itemId);
@@ -58,6 +58,22 @@ const selectSamePhoto = prepared((db) => {
     .prepare();
 });
 
+const selectWaitingWithoutNudge = prepared((db) =>
+  db
+    .select(getTableColumns(submissions))
+    .from(submissions)
+    .leftJoin(nudgedPhotos, eq(nudgedPhotos.submissionId, submissions.id))
+    .where(
+      and(
+        eq(submissions.familyId, sql.placeholder('familyId')),
+        eq(submissions.status, 'pending'),
+        isNull(nudgedPhotos.submissionId),
+      ),
+    )
+    .orderBy(submissions.receivedAt)
+    .prepare(),
+);
+
 /** Every try at a task, an achievement or one week of a job, oldest first. */
 export function listTries(db: Db, { itemId, weekOf = null }: ProofSubject): Submission[] {
   return selectTries(db).all({ itemId, weekOf });
@@ -65,6 +81,15 @@ export function listTries(db: Db, { itemId, weekOf = null }: ProofSubject): Subm
 
 export function hasSentSamePhoto(db: Db, childId: string, { familyId, fingerprint }: Upload): boolean {
   return selectSamePhoto(db).get({ childId, familyId, fingerprint }) !== undefined;
+}
+
+/** The waiting photos that no nudge has covered, oldest first. */
+export function listWaitingWithoutNudge({ db, family }: FamilyScope): Submission[] {
+  return selectWaitingWithoutNudge(db).all({ familyId: family.id });
+}
+
+export function markNudged(db: Db, submissionId: string): void {
+  db.insert(nudgedPhotos).values({ submissionId }).run();
 }
 
 /** A page of approved work, of one child or of all. */

@@ -1,11 +1,11 @@
-import { newSubmissionSchema, reviewSchema } from '@duckrow/domain/submissions';
+import { approvalSchema, newSubmissionSchema, reviewSchema } from '@duckrow/domain/submissions';
 import { Router } from 'express';
 import { createRoute, idOf, memberRoute } from '../../middleware/handlers';
 import { listVisible } from '../sync/sync.source';
 import { readWorkHistory, workHistoryQuerySchema } from './submissions.history';
 import { submitProof } from './submissions.service';
 import { submissionSource } from './submissions.source';
-import { decide, undoVerdict } from './submissions.verdicts';
+import { approve, decide, undoVerdict } from './submissions.verdicts';
 
 export const submissionRoutes = Router();
 
@@ -21,7 +21,7 @@ submissionRoutes.post('/', createRoute(submissionSource, newSubmissionSchema, su
 submissionRoutes.post(
   '/:id/approve',
   memberRoute((context, request) =>
-    decide(context, idOf(request), 'approved', reviewSchema.parse(request.body ?? {})),
+    approve(context, idOf(request), approvalSchema.parse(request.body ?? {})),
   ),
 );
 submissionRoutes.post(

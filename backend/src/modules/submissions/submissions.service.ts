@@ -13,11 +13,13 @@ import { requireActingFor } from '../members/members.guards';
 import { listParents } from '../members/members.repository';
 import { queuePush } from '../push/push.service';
 import { PROOF_OPENERS, REVIEWABLES } from './submissions.kinds';
+import { scheduleNudge } from './submissions.nudge';
 import { hasSentSamePhoto, listTries, saveSubmission } from './submissions.repository';
 
 /** Saves an item's latest try, and makes the item show it. */
 export function saveLatestTry(scope: FamilyScope, submission: Submission): Submission {
   REVIEWABLES[submission.kind].follow(scope, submission);
+  if (submission.status === 'pending') scheduleNudge(scope, submission);
   return saveSubmission(scope, submission);
 }
 

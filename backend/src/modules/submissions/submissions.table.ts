@@ -27,7 +27,15 @@ export const submissions = sqliteTable(
     index('submissions_by_item').on(table.itemId, table.weekOf, table.tryNumber),
     index('submissions_by_status').on(table.familyId, table.status, table.reviewedAt),
     index('submissions_by_child').on(table.childId, table.photoPath),
+    index('submissions_by_child_status').on(table.familyId, table.childId, table.status, table.reviewedAt),
     index('submissions_by_sender').on(table.sentBy),
     index('submissions_by_reviewer').on(table.reviewedBy),
   ],
 );
+
+/** The photos that the parents have been nudged about. */
+export const nudgedPhotos = sqliteTable('nudgedPhotos', {
+  submissionId: text()
+    .primaryKey()
+    .references(() => submissions.id, { onDelete: 'cascade' }),
+});
