@@ -1,7 +1,9 @@
 import { HISTORY_PAGE_SIZE } from '@duckrow/domain/sync';
 import { MINUTE, WEEK } from '@duckrow/domain/time/instants';
+import { childWithApprovedAchievement, waitingSubmissions } from '../../../../test/factories/records';
 import {
   addTask,
+  approve,
   childWithWaitingPhoto,
   decline,
   sendProof,
@@ -55,6 +57,14 @@ test('declined and waiting tries are left out', async () => {
   await sendProof(child, task);
 
   expect(await bodyOf(history(parent))).toEqual([]);
+});
+
+test('an achievement that was edited and approved again is listed once', async () => {
+  const { parent, edit } = await childWithApprovedAchievement();
+  await edit({ title: 'Swam 50 metres' });
+  await approve(parent, (await waitingSubmissions(parent))[0]);
+
+  expect(await bodyOf(history(parent))).toMatchObject([{ title: 'Swam 50 metres', tryNumber: 2 }]);
 });
 
 test('work that has left the cache comes with its title and reward', async () => {

@@ -1,6 +1,7 @@
 import type { ProofSubject, Submission } from '@duckrow/domain/submissions';
 import { HISTORY_PAGE_SIZE, type HistoryQuery } from '@duckrow/domain/sync';
-import { and, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, inArray, isNull, notExists, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 import type { FamilyScope } from '../../context';
 import type { Db } from '../../db/connection';
 import { olderThanPage } from '../../db/history';
@@ -92,6 +93,17 @@ export function markNudged(db: Db, submissionId: string): void {
   db.insert(nudgedPhotos).values({ submissionId }).run();
 }
 
+/** An edited achievement goes back for approval, so an approved try is not always its item's last. */
+function isLatestTry(db: Db): SQL {
+  const later = alias(submissions, 'later');
+  const isLaterTry = and(
+    eq(later.itemId, submissions.itemId),
+    sql`${later.weekOf} is ${submissions.weekOf}`,
+    gt(later.tryNumber, submissions.tryNumber),
+  );
+  return notExists(db.select({ id: later.id }).from(later).where(isLaterTry));
+}
+
 /** A page of approved work, of one child or of all. */
 export function listApproved(
   { db, family }: FamilyScope,
@@ -105,6 +117,7 @@ export function listApproved(
       and(
         eq(submissions.familyId, family.id),
         eq(submissions.status, 'approved'),
+        isLatestTry(db),
         childId ? eq(submissions.childId, childId) : undefined,
         olderThanPage(submissions.reviewedAt, submissions.id, page),
       ),
