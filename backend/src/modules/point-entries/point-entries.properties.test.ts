@@ -36,7 +36,7 @@ const anyPlay = fc.record({
 
 /** Plays the steps in two races at once, and returns what a phone would hold before and after each. */
 async function play({ drafts, steps }) {
-  const family = await siblingsInRace({ target: 60 });
+  const family = await siblingsInRace({ target: 20 });
   const { server, parent, child, sibling } = family;
   const races = {
     firstTo: family.competition,
