@@ -1,14 +1,3 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { afterThisTest } from '../clean-up';
-
-export function emptyDataFolder() {
-  const folder = mkdtempSync(path.join(tmpdir(), 'duckrow-data-'));
-  afterThisTest(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
-
 /** The rows of each of the product's tables, by its name. */
 export function storedTables(server) {
   const sqlite = server.runtime.db.$client;

@@ -5,24 +5,25 @@ import { systemClock } from '@duckrow/domain/time/instants';
 import { DATABASE_FILE } from '../config/data-folder';
 import { readSettings } from '../config/settings';
 import { openDatabase } from '../db/connection';
+import { exitWithReason } from '../exit';
 import { issueSignInCode } from '../modules/accounts/accounts.codes';
 import { findAccountByEmail } from '../modules/accounts/accounts.repository';
 
-function fail(reason: string): never {
-  console.error(reason);
-  process.exit(1);
+try {
+  const email = emailField.safeParse(process.argv[2]).data;
+  if (!email) throw new Error('Name an account: npm run sign-in-code -- someone@example.com');
+
+  const file = path.resolve(readSettings(process.env).DATA_DIR, DATABASE_FILE);
+  if (!existsSync(file)) throw new Error(`There is no database at ${file}. Check DATA_DIR.`);
+
+  const db = openDatabase(file);
+  const account = findAccountByEmail(db, email);
+  if (!account) throw new Error(`No account has the address ${email}.`);
+  const { code } = issueSignInCode({ db, now: systemClock.now() }, account.id);
+  db.$client.close();
+
+  console.log(`Sign-in code for ${email}: ${code}`);
+  console.log(`It works once, within ${SIGN_IN_CODE_MINUTES} minutes, and lets them choose a new password.`);
+} catch (error) {
+  exitWithReason('No code was made.', error);
 }
-
-const email =
-  emailField.safeParse(process.argv[2]).data ?? fail('Usage: npm run sign-in-code -- someone@example.com');
-
-const file = path.resolve(readSettings(process.env).DATA_DIR, DATABASE_FILE);
-if (!existsSync(file)) fail(`There is no database at ${file}. Set DATA_DIR as it is set for the server.`);
-
-const db = openDatabase(file);
-const account = findAccountByEmail(db, email) ?? fail(`No account has the address ${email}.`);
-const { code } = issueSignInCode({ db, now: systemClock.now() }, account.id);
-db.$client.close();
-
-console.log(`Sign-in code for ${email}: ${code}`);
-console.log(`It works once, within ${SIGN_IN_CODE_MINUTES} minutes, and lets them choose a new password.`);

@@ -1,5 +1,5 @@
 import { mayRemove, type Member } from '@duckrow/domain/members';
-import type { AccountContext, Context, FamilyContext, FamilyScope } from '../../context';
+import type { AccountContext, Context, FamilyContext } from '../../context';
 import { NoRightError } from '../../errors';
 import { deleteAccountRow, deleteSignInCode } from '../accounts/accounts.repository';
 import { forgetMemberInAchievements } from '../achievements/achievements.service';
@@ -12,12 +12,14 @@ import { forgetMemberInJobs } from '../jobs/jobs.removal';
 import { forgetMemberInMedia } from '../media/media.service';
 import { requireParent } from '../members/members.guards';
 import { deleteMemberRow, listMembers, listParents, memberSource } from '../members/members.repository';
+import { askToReschedule } from '../reminders/reminders.reschedule';
 import { forgetMemberInReminders } from '../reminders/reminders.service';
 import { recheckWaitingDevices } from '../sessions/sessions.service';
 import { forgetMemberInSubmissions } from '../submissions/submissions.removal';
 import { requireVisible } from '../sync/sync.source';
 import { forgetMemberInTasks } from '../tasks/tasks.service';
 import { forgetMemberInTimetable } from '../timetable/timetable.service';
+import { dropPushesAbout } from './deletion.pushes';
 
 /** Cascades alone would leave the files on disk and tell no phone, so each module deletes its own. */
 const FORGET_STEPS = [
@@ -33,10 +35,12 @@ const FORGET_STEPS = [
   forgetMemberInMedia,
 ];
 
-function deleteMember(scope: FamilyScope, member: Member): void {
-  for (const forget of FORGET_STEPS) forget(scope, member.id);
-  deleteMemberRow(scope, member.id);
-  deleteAccountRow(scope.db, member.authUserId);
+function deleteMember(context: FamilyContext, member: Member): void {
+  askToReschedule(context, [member.id]);
+  for (const forget of FORGET_STEPS) forget(context, member.id);
+  deleteMemberRow(context, member.id);
+  deleteAccountRow(context.db, member.authUserId);
+  dropPushesAbout(context, member);
 }
 
 function deleteFamily(context: FamilyContext): void {

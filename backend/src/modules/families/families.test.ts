@@ -1,4 +1,5 @@
 import { join, newcomer, refusedWith } from '../../../../test/factories/accounts';
+import { childWithJob } from '../../../../test/factories/jobs';
 import { bodyOf, familyOfTwo, foundFamily, profile } from '../../../../test/server/people';
 
 const createFamily = (person, fields = {}) =>
@@ -74,6 +75,14 @@ describe('editing a family', () => {
     await server.runFor(0);
 
     expect(server.runtime.pushSender.sentTo(child.pushToken)).toMatchObject([{ alert: null }]);
+  });
+
+  test('a new zone keeps a job at its time of day', async () => {
+    const { parent } = await childWithJob({ weekday: 6, dueTime: '18:00' });
+
+    await editFamily(parent, { timezone: 'America/New_York' });
+
+    expect(await parent.list('/job-weeks')).toMatchObject([{ dueAt: '2027-01-09T23:00:00.000Z' }]);
   });
 
   test('another family cannot be edited', async () => {
