@@ -1,24 +1,39 @@
 import type { PushAddress } from '@duckrow/domain/notifications';
+import type { Instant } from '@duckrow/domain/time/instants';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connection';
 import { prepared } from '../../db/statements';
 import { sessions } from '../sessions/sessions.table';
-import type { PushAlert, PushMessage } from './push.sender';
-import { pushAddresses, pushQueue } from './push.table';
+import { pushAddresses } from './push.table';
+
+export interface Device {
+  sessionId: string;
+  silentPushAt: Instant | null;
+}
 
 const selectDevices = prepared((db) =>
   db
-    .select({ sessionId: pushAddresses.sessionId })
+    .select({ sessionId: pushAddresses.sessionId, silentPushAt: pushAddresses.silentPushAt })
     .from(sessions)
     .innerJoin(pushAddresses, eq(pushAddresses.sessionId, sessions.id))
     .where(eq(sessions.accountId, sql.placeholder('accountId')))
     .prepare(),
 );
 
-export function listReachableSessionIds(db: Db, accountId: string): string[] {
-  return selectDevices(db)
-    .all({ accountId })
-    .map((device) => device.sessionId);
+export function listReachableDevices(db: Db, accountId: string): Device[] {
+  return selectDevices(db).all({ accountId });
+}
+
+const updateSilentPushAt = prepared((db) =>
+  db
+    .update(pushAddresses)
+    .set({ silentPushAt: sql`${sql.placeholder('dueAt')}` })
+    .where(eq(pushAddresses.sessionId, sql.placeholder('sessionId')))
+    .prepare(),
+);
+
+export function noteSilentPush(db: Db, sessionId: string, dueAt: Instant): void {
+  updateSilentPushAt(db).run({ sessionId, dueAt });
 }
 
 /** A token names one phone, so it leaves whoever was signed in there before. */
@@ -32,23 +47,9 @@ export function savePushAddress(db: Db, sessionId: string, address: PushAddress)
     .run();
 }
 
-export function insertPush(db: Db, sessionId: string, alert: PushAlert | null): void {
-  db.insert(pushQueue).values({ sessionId, alert }).run();
-}
-
-export function listQueuedPushes(db: Db): (PushMessage & { id: number })[] {
-  return db
-    .select({
-      id: pushQueue.id,
-      alert: pushQueue.alert,
-      address: { token: pushAddresses.token, gateway: pushAddresses.gateway },
-    })
-    .from(pushQueue)
-    .innerJoin(pushAddresses, eq(pushAddresses.sessionId, pushQueue.sessionId))
-    .orderBy(pushQueue.id)
-    .all();
-}
-
-export function deletePush(db: Db, id: number): void {
-  db.delete(pushQueue).where(eq(pushQueue.id, id)).run();
+/** The pushes that wait for the address go with it. */
+export function deletePushAddress(db: Db, { token, gateway }: PushAddress): void {
+  db.delete(pushAddresses)
+    .where(and(eq(pushAddresses.token, token), eq(pushAddresses.gateway, gateway)))
+    .run();
 }

@@ -16,5 +16,6 @@ export interface PushMessage {
 export type PushOutcome = 'sent' | 'retry' | 'refused' | 'dead-token';
 
 export interface PushSender {
+  /** A rejection counts as `retry`. */
   send: (message: PushMessage) => Promise<PushOutcome>;
 }
