@@ -1,6 +1,7 @@
-import { rmSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import { mkdir, open, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { idField } from '@duckrow/domain/fields';
 
 export interface StoredFile {
   name: string;
@@ -30,13 +31,17 @@ export class MediaFolder {
     return path.join(this.root, familyId);
   }
 
+  /** The families that have a folder. Anything else here, such as `lost+found`, is not the server's. */
+  listFamilyIds(): string[] {
+    return readdirSync(this.root).filter((name) => idField.safeParse(name).success);
+  }
+
   /** Resolves once the files would survive a power cut. */
   async save(familyId: string, files: StoredFile[]): Promise<void> {
     const folder = this.folderOf(familyId);
     const isNewFolder = await mkdir(folder, { recursive: true });
-    await Promise.all(
-      files.map(({ name, bytes }) => writeFile(path.join(folder, name), bytes, { flush: true })),
-    );
+    // One at a time, so that none is still being written when a failure is cleaned up.
+    for (const { name, bytes } of files) await writeFile(path.join(folder, name), bytes, { flush: true });
     await flushFolder(folder);
     if (isNewFolder) await flushFolder(this.root);
   }

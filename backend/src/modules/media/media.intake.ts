@@ -11,6 +11,9 @@ const PHOTO_TYPES = ['jpg', 'png', 'webp'];
 // Android labels its AAC recordings as plain MP4.
 const CLIP_EXTENSIONS: Record<string, string> = { m4a: 'm4a', mp4: 'm4a', webm: 'webm' };
 
+// The same containers hold video. These mark a picture track: MP4's handler box, and WebM's codecs.
+const VIDEO_MARKS = ['hdlr\0\0\0\0\0\0\0\0vide', 'V_VP8', 'V_VP9', 'V_AV1', 'V_MPEG'];
+
 // Few at a time bounds memory, and leaves a core and some of Node's threads to other requests.
 const inTurn = pLimit(availableParallelism() > 2 ? 2 : 1);
 sharp.concurrency(1);
@@ -49,5 +52,6 @@ async function cleanPhoto(upload: Buffer): Promise<CleanFile> {
 export async function cleanUpload(upload: Buffer): Promise<CleanFile> {
   const { ext } = (await fileTypeFromBuffer(upload).catch(refuseUnreadable)) ?? refuseUnreadable();
   if (PHOTO_TYPES.includes(ext)) return inTurn(cleanPhoto, upload);
+  if (VIDEO_MARKS.some((mark) => upload.includes(mark))) refuseUnreadable();
   return { kind: 'clip', extension: CLIP_EXTENSIONS[ext] ?? refuseUnreadable(), bytes: upload };
 }

@@ -22,6 +22,20 @@ export function countStoredBytes({ db, family }: FamilyScope): number {
   return selectBytes(db).get({ familyId: family.id })?.bytes ?? 0;
 }
 
+const selectNames = prepared((db) =>
+  db
+    .select({ id: media.id })
+    .from(media)
+    .where(eq(media.familyId, sql.placeholder('familyId')))
+    .prepare(),
+);
+
+export function listUploadNames(db: Db, familyId: string): string[] {
+  return selectNames(db)
+    .all({ familyId })
+    .map((upload) => upload.id);
+}
+
 export function listUnattachedBefore(db: Db, cutoff: Instant): Upload[] {
   return db
     .select()
@@ -32,5 +46,12 @@ export function listUnattachedBefore(db: Db, cutoff: Instant): Upload[] {
 
 export function deleteUpload(context: Context, { id, familyId }: Upload): void {
   context.db.delete(media).where(eq(media.id, id)).run();
-  context.afterCommit((runtime) => runtime.mediaFolder.remove(familyId, id));
+  context.afterCommit(({ mediaFolder, logger }) => {
+    try {
+      mediaFolder.remove(familyId, id);
+    } catch (error) {
+      // The deletion is committed and must be answered as done. The sweep comes back for the file.
+      logger.warn({ err: error, familyId }, 'A deleted file is still on disk');
+    }
+  });
 }
