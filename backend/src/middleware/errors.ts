@@ -29,5 +29,7 @@ export const answerWithError: ErrorRequestHandler = (error: unknown, request, re
   if (response.headersSent) return next(error);
   const { status, code, message } = toApiError(error);
   if (status >= 500) request.app.locals.runtime.logger.error({ err: error }, 'A request failed');
+  // A file that failed to send has already set its own type and lifetime.
+  response.type('json').set('Cache-Control', 'no-store');
   response.status(status).json({ error: { code, message } });
 };

@@ -4,6 +4,10 @@ import type { RequestHandler } from 'express';
 export const logRequest: RequestHandler = (request, response, next) => {
   const { method, path } = request;
   const { logger } = request.app.locals.runtime;
-  response.on('finish', () => logger.info({ method, path, status: response.statusCode }));
+  response.on('finish', () => {
+    // Our own paths hold only ids. One that reached no route could hold anything, so only its start is kept.
+    const safePath = request.route ? path : path.split('/', 2).join('/');
+    logger.info({ method, path: safePath, status: response.statusCode });
+  });
   next();
 };
