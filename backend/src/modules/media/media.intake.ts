@@ -16,6 +16,8 @@ const VIDEO_MARKS = ['hdlr\0\0\0\0\0\0\0\0vide', 'V_VP8', 'V_VP9', 'V_AV1', 'V_M
 
 // Few at a time bounds memory, and leaves a core and some of Node's threads to other requests.
 const inTurn = pLimit(availableParallelism() > 2 ? 2 : 1);
+// An image that the app did not shrink can take 450 MB to decode, so those have a slow lane of their own.
+const oneAtATime = pLimit(1);
 sharp.concurrency(1);
 sharp.cache(false);
 
@@ -38,20 +40,25 @@ function toJpeg(image: Sharp, side: number): Promise<Buffer> {
     .toBuffer();
 }
 
+async function redraw(upload: Buffer): Promise<CleanFile> {
+  const bytes = await toJpeg(sharp(upload).autoOrient(), MAX_PHOTO_SIDE).catch(refuseUnreadable);
+  return { kind: 'photo', extension: 'jpg', bytes, thumbnail: await toJpeg(sharp(bytes), THUMBNAIL_SIDE) };
+}
+
 async function cleanPhoto(upload: Buffer): Promise<CleanFile> {
   const { width, height } = await sharp(upload, { limitInputPixels: false })
     .metadata()
     .catch(refuseUnreadable);
   if (width * height > MAX_IMAGE_PIXELS) throw new ApiError(413, 'too-many-pixels');
 
-  const bytes = await toJpeg(sharp(upload).autoOrient(), MAX_PHOTO_SIDE).catch(refuseUnreadable);
-  return { kind: 'photo', extension: 'jpg', bytes, thumbnail: await toJpeg(sharp(bytes), THUMBNAIL_SIDE) };
+  const lane = Math.max(width, height) > MAX_PHOTO_SIDE ? oneAtATime : inTurn;
+  return lane(redraw, upload);
 }
 
 /** Judges an upload by its content. A photo comes back upright, at most 1600 px and without metadata. */
 export async function cleanUpload(upload: Buffer): Promise<CleanFile> {
   const { ext } = (await fileTypeFromBuffer(upload).catch(refuseUnreadable)) ?? refuseUnreadable();
-  if (PHOTO_TYPES.includes(ext)) return inTurn(cleanPhoto, upload);
+  if (PHOTO_TYPES.includes(ext)) return cleanPhoto(upload);
   if (VIDEO_MARKS.some((mark) => upload.includes(mark))) refuseUnreadable();
   return { kind: 'clip', extension: CLIP_EXTENSIONS[ext] ?? refuseUnreadable(), bytes: upload };
 }
