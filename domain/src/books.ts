@@ -4,8 +4,6 @@ import { blankableText, dateField, idField, MAX_TITLE_LENGTH, mediaPathField, ti
 import type { Origin } from './records';
 import type { PlainDate } from './time/dates';
 
-export const bookErrors = {};
-
 export interface Book extends CreatedRecord {
   title: string;
   author: string | null;

@@ -1,5 +1,4 @@
 import { accountErrors } from './accounts';
-import { bookErrors } from './books';
 import { competitionErrors } from './competitions/competitions';
 import { deadlineErrors } from './deadlines';
 import { familyErrors } from './families';
@@ -10,6 +9,7 @@ import { periodErrors } from './periods';
 import { reminderErrors } from './reminders';
 import { submissionErrors } from './submissions';
 import { taskErrors } from './tasks';
+import { timetableErrors } from './timetable';
 
 /** Every code that the API answers with, and its message for developers. The app translates the code. */
 export const ERROR_MESSAGES = {
@@ -24,7 +24,6 @@ export const ERROR_MESSAGES = {
   'disk-full': 'The server has no room left. Nothing was saved.',
   'server-fault': 'The server failed.',
   ...accountErrors,
-  ...bookErrors,
   ...competitionErrors,
   ...deadlineErrors,
   ...familyErrors,
@@ -35,6 +34,7 @@ export const ERROR_MESSAGES = {
   ...reminderErrors,
   ...submissionErrors,
   ...taskErrors,
+  ...timetableErrors,
 };
 
 export type ErrorCode = keyof typeof ERROR_MESSAGES;

@@ -44,6 +44,24 @@ export interface RecordTypes {
   countdowns: Countdown;
 }
 
-export type CollectionName = keyof RecordTypes;
+export const COLLECTION_NAMES = [
+  'families',
+  'members',
+  'tasks',
+  'submissions',
+  'jobs',
+  'jobWeeks',
+  'competitions',
+  'pointEntries',
+  'termPeriods',
+  'reminders',
+  'timetableDays',
+  'deadlines',
+  'books',
+  'achievements',
+  'countdowns',
+] as const;
+
+export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
 export type RecordLists = { [Name in CollectionName]: RecordTypes[Name][] };

@@ -3,7 +3,6 @@ import { idField, mediaPathField, refusal, timeField, titleField, weekdayField }
 import type { SchoolDate } from './periods';
 import type { FamilyRecord, Origin } from './records';
 import { WEEKDAYS, type TimeOfDay } from './time/dates';
-import { timetableErrors } from './timetable';
 
 export const MAX_CLIP_SECONDS = 60;
 export const REMINDER_KINDS = ['text', 'voice'] as const;
@@ -11,7 +10,6 @@ export const REMINDER_SCOPES = ['always', 'term', 'holiday', 'both'] as const;
 
 export const reminderErrors = {
   'clip-required': 'A voice reminder needs a recording.',
-  ...timetableErrors,
 };
 
 export type ReminderKind = (typeof REMINDER_KINDS)[number];

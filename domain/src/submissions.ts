@@ -71,7 +71,8 @@ const proofSchema = z.object({
 
 export const newSubmissionSchema = z.discriminatedUnion('kind', [
   proofSchema.extend({ kind: z.literal('task') }),
-  proofSchema.extend({ kind: z.literal('job'), weekOf: dateField }),
+  // A parent who sends for a child names them, since the week may pass to another child meanwhile.
+  proofSchema.extend({ kind: z.literal('job'), weekOf: dateField, childId: idField.optional() }),
 ]);
 
 export const reviewSchema = z.object({ comment: noteField.optional() });

@@ -37,6 +37,7 @@ export const taskDetailsSchema = z.object({
 export const newTaskSchema = taskDetailsSchema.extend({ id: idField, childId: idField });
 export const taskEditSchema = taskDetailsSchema.extend({ rewardGiven: z.boolean() }).partial();
 
+export type TaskDetails = z.output<typeof taskDetailsSchema>;
 export type NewTask = z.output<typeof newTaskSchema>;
 export type TaskEdit = z.output<typeof taskEditSchema>;
 

@@ -53,13 +53,14 @@ export function createRoute<Input, Created extends FamilyRecord>(
   source: RecordSource<Created>,
   schema: z.ZodType<Input>,
   create: (context: FamilyContext, input: Input) => Created,
+  present: (context: FamilyContext, record: Created) => unknown = (_context, record) => record,
 ): RequestHandler {
   return (request, response) => {
-    const { record, status } = asMember(request, (context) => {
+    const { result, status } = asMember(request, (context) => {
       const earlier = findEarlierCreate(context, source, withId.parse(request.body).id);
-      if (earlier) return { record: earlier.record, status: 200 };
-      return { record: create(context, schema.parse(request.body)), status: 201 };
+      const record = earlier ? earlier.record : create(context, schema.parse(request.body));
+      return { result: record && present(context, record), status: earlier ? 200 : 201 };
     });
-    answer(response, record, status);
+    answer(response, result, status);
   };
 }

@@ -17,7 +17,7 @@ export type WeekLabel =
   | 'paused';
 
 /** Goes by the first photo, so a slow upload, a slow review or a second try never makes a week late. */
-function wasLate({ firstPhotoAt, dueAt }: JobWeek): boolean {
+export function wasLate({ firstPhotoAt, dueAt }: JobWeek): boolean {
   return firstPhotoAt !== null && firstPhotoAt > dueAt;
 }
 

@@ -25,6 +25,7 @@ export const openJobProof: ProofOpener = (context, proof) => {
 
   const week = weekOfProof(context, proof);
   if (!isInAudience(context.member, jobWeekSource.audienceOf(week))) throw new NoRightError('not-your-turn');
+  if ('childId' in proof && proof.childId !== week.childId) throw new NoRightError('not-your-turn');
   return { childId: week.childId, isWanted: wantsProof(week.status) };
 };
 
