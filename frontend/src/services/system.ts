@@ -10,6 +10,8 @@ export interface System {
   /** The app has come to the front (true) or left it (false). */
   onActiveChange: (handler: (isActive: boolean) => void) => Unsubscribe;
   onConnectionChange: (handler: (isConnected: boolean) => void) => Unsubscribe;
+  /** Takes Android's back button for as long as the handler is subscribed. */
+  onBackPress: (handler: () => void) => Unsubscribe;
   tapHaptic: () => void;
   share: (text: string) => Promise<void>;
   openSettings: () => Promise<void>;

@@ -1,0 +1,6 @@
+import type { Client } from '../client';
+import type { Mirror } from '../mirrors/mirror';
+
+export function createNotificationMirror(_client: Client): Mirror {
+  return { update: async () => {}, clear: async () => {} };
+}

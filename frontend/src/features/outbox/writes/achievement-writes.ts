@@ -1,0 +1,5 @@
+import type { WriteKinds } from '../write-kind';
+
+export interface AchievementWrites {}
+
+export const achievementWrites: WriteKinds<AchievementWrites> = {};

@@ -1,0 +1,5 @@
+import type { WriteKinds } from '../write-kind';
+
+export interface CountdownWrites {}
+
+export const countdownWrites: WriteKinds<CountdownWrites> = {};

@@ -1,0 +1,5 @@
+import type { WriteKinds } from '../write-kind';
+
+export interface DeadlineWrites {}
+
+export const deadlineWrites: WriteKinds<DeadlineWrites> = {};

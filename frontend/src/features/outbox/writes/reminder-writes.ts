@@ -1,0 +1,5 @@
+import type { WriteKinds } from '../write-kind';
+
+export interface ReminderWrites {}
+
+export const reminderWrites: WriteKinds<ReminderWrites> = {};

@@ -1,0 +1,5 @@
+import type { WriteKinds } from '../write-kind';
+
+export interface TimetableWrites {}
+
+export const timetableWrites: WriteKinds<TimetableWrites> = {};

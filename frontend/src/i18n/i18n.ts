@@ -1,0 +1,31 @@
+// Hermes has no Intl.PluralRules, and without it i18next would silently use English plurals.
+import 'intl-pluralrules';
+import { createInstance, type i18n } from 'i18next';
+import type { Direction } from '../services/layout-direction';
+import { en } from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function directionOf(language: string): Direction {
+  return language === 'ar' ? 'rtl' : 'ltr';
+}
+
+export function createI18n(): i18n {
+  const instance = createInstance();
+  // In a right-to-left sentence, a name in another script must not pull the words around it out of order.
+  const isolate = (value: string): string =>
+    directionOf(instance.language) === 'rtl' ? `\u2068${value}\u2069` : value;
+
+  void instance.init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: { en: { translation: en } },
+    initAsync: false,
+    interpolation: { escape: isolate },
+  });
+  return instance;
+}
