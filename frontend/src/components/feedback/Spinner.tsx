@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { tones } from '../../theme/colors';
+import { space } from '../../theme/layout';
+
+export function Spinner(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      size="large"
+      color={tones.rose.solid}
+      aria-label={t('common.loading')}
+      style={{ margin: space.lg }}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+function show(type: 'success' | 'error', message: string, visibilityTime: number): void {
+  Toast.show({ type, text1: message, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showSuccess(message: string): void {
+  show('success', message, 2500);
+}
+
+export function showProblem(message: string): void {
+  show('error', message, 6000);
+}

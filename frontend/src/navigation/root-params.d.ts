@@ -1,0 +1,9 @@
+import type { Routes } from './stack';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {
+      Tabs: Routes['Tabs'];
+    }
+  }
+}
