@@ -1,0 +1,6 @@
+export type CountdownRoutes = {
+  Countdowns: undefined;
+  CountdownEditor: { id?: string } | undefined;
+};
+
+export const countdownScreens = <></>;

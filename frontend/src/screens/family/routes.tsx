@@ -1,0 +1,6 @@
+export type FamilyRoutes = {
+  Member: { id: string };
+  ChildEditor: undefined;
+};
+
+export const familyScreens = <></>;

@@ -1,0 +1,5 @@
+export type PeriodRoutes = {
+  Periods: undefined;
+};
+
+export const periodScreens = <></>;

@@ -1,0 +1,5 @@
+export type TimetableRoutes = {
+  Timetable: { childId?: string; dayId?: string } | undefined;
+};
+
+export const timetableScreens = <></>;
