@@ -32,6 +32,15 @@ export interface FamilyContext extends FamilyScope {
   member: Member;
 }
 
+/** The write is committed, and must be answered as done whatever becomes of its effects. */
+function runEffect(runtime: Runtime, effect: Effect): void {
+  try {
+    effect(runtime);
+  } catch (error) {
+    runtime.logger.warn({ err: error }, 'Work that follows a write failed');
+  }
+}
+
 /** Runs work in one transaction, and then the effects that it asked for. */
 export function transact<Result>(runtime: Runtime, work: (context: Context) => Result): Result {
   const effects: Effect[] = [];
@@ -41,6 +50,6 @@ export function transact<Result>(runtime: Runtime, work: (context: Context) => R
     afterCommit: (effect) => effects.push(effect),
   };
   const result = runtime.db.$client.transaction(work).immediate(context);
-  for (const effect of effects) effect(runtime);
+  for (const effect of effects) runEffect(runtime, effect);
   return result;
 }

@@ -1,4 +1,11 @@
 import { ERROR_MESSAGES, type ErrorCode } from '@duckrow/domain/errors';
+import { z } from 'zod';
+
+const fullDisk = z.object({ code: z.enum(['ENOSPC', 'EDQUOT', 'SQLITE_FULL']) });
+
+export function isFullDisk(error: unknown): boolean {
+  return fullDisk.safeParse(error).success;
+}
 
 export class ApiError extends Error {
   readonly status: number;

@@ -1,6 +1,20 @@
+import express from 'express';
 import { z } from 'zod';
 
 const positiveCount = z.coerce.number().int().min(1);
+
+function isProxyList(text: string): boolean {
+  try {
+    express().set('trust proxy', text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const proxyList = z
+  .string()
+  .refine(isProxyList, 'Give the number of proxies, or their addresses or subnets with commas');
 
 const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -8,7 +22,7 @@ const settingsSchema = z.object({
   DATA_DIR: z.string().default('data'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   /** The proxies whose `X-Forwarded-For` is believed: how many, or their addresses or subnets with commas. */
-  TRUST_PROXY: z.union([z.coerce.number().int().min(0), z.string()]).optional(),
+  TRUST_PROXY: z.union([z.coerce.number().int().min(0), proxyList]).optional(),
   SIGN_UPS_PER_HOUR: positiveCount.default(100),
   WRONG_PASSWORDS_PER_HOUR: positiveCount.default(10),
   WRONG_CODES_PER_HOUR: positiveCount.default(10),

@@ -1,7 +1,7 @@
 import type { Request } from 'express';
 import { transact, type AccountContext, type FamilyContext } from '../context';
-import { NoRightError } from '../errors';
-import { identifyCaller, type Caller } from '../modules/sessions/sessions.service';
+import { isFullDisk, NoRightError } from '../errors';
+import { identifyCaller, noteUse, type Caller } from '../modules/sessions/sessions.service';
 import { settleFamily } from '../scheduled/settle';
 
 /** Who sent a request. Throws 401 for anyone who is not signed in. */
@@ -11,15 +11,26 @@ export function callerOf(request: Request): Caller {
   return identifyCaller(db, token, clock.now());
 }
 
+/** What time alone changes, such as a new week, happens first and stays even if the request is refused. */
+function catchUpWithTime(request: Request, { session, family, settleAt }: Caller): void {
+  const { runtime } = request.app.locals;
+  const now = runtime.clock.now();
+  try {
+    noteUse(runtime.db, session, now);
+    if (family && settleAt && settleAt <= now) settleFamily(runtime, family);
+  } catch (error) {
+    // On a full disk a read shows what is stored. A write must not be judged by a week that is over.
+    if (!isFullDisk(error) || request.method !== 'GET') throw error;
+  }
+}
+
 /** Runs work for whoever is signed in, in one transaction. */
 export function asAccount<Result>(request: Request, work: (context: AccountContext) => Result): Result {
-  const { runtime } = request.app.locals;
-  const { session, member, family, settleAt } = callerOf(request);
+  const caller = callerOf(request);
+  catchUpWithTime(request, caller);
 
-  // What time alone changes, such as a new week, happens first and stays even if this request is refused.
-  if (family && settleAt && settleAt <= runtime.clock.now()) settleFamily(runtime, family);
-
-  return transact(runtime, (context) => work({ ...context, session, member, family }));
+  const { session, member, family } = caller;
+  return transact(request.app.locals.runtime, (context) => work({ ...context, session, member, family }));
 }
 
 /** Runs work for a member of a family, in one transaction. */

@@ -1,11 +1,10 @@
 import { isErrorCode } from '@duckrow/domain/errors';
 import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
-import { ApiError, InvalidError, MissingError } from '../errors';
+import { ApiError, InvalidError, isFullDisk, MissingError } from '../errors';
 
 // Express, its body parser and its file sender mark what the request did wrong with a status.
 const requestFault = z.object({ status: z.number().min(400).max(499) });
-const fullDisk = z.object({ code: z.enum(['ENOSPC', 'EDQUOT', 'SQLITE_FULL']) });
 
 function describeInvalidInput({ issues }: z.ZodError): ApiError {
   const [first] = issues;
@@ -17,7 +16,7 @@ function describeInvalidInput({ issues }: z.ZodError): ApiError {
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof z.ZodError) return describeInvalidInput(error);
-  if (fullDisk.safeParse(error).success) return new ApiError(507, 'disk-full');
+  if (isFullDisk(error)) return new ApiError(507, 'disk-full');
 
   const status = requestFault.safeParse(error).data?.status;
   if (status === 413) return new ApiError(413, 'body-too-large');

@@ -46,12 +46,5 @@ export function listUnattachedBefore(db: Db, cutoff: Instant): Upload[] {
 
 export function deleteUpload(context: Context, { id, familyId }: Upload): void {
   context.db.delete(media).where(eq(media.id, id)).run();
-  context.afterCommit(({ mediaFolder, logger }) => {
-    try {
-      mediaFolder.remove(familyId, id);
-    } catch (error) {
-      // The deletion is committed and must be answered as done. The sweep comes back for the file.
-      logger.warn({ err: error, familyId }, 'A deleted file is still on disk');
-    }
-  });
+  context.afterCommit(({ mediaFolder }) => mediaFolder.remove(familyId, id));
 }

@@ -37,10 +37,12 @@ export function identifyCaller(db: Db, token: string | undefined, now: Instant):
   const caller = token ? selectCaller(db).get({ id: hashSecret(token) }) : undefined;
   const idleTime = caller ? timeBetween(caller.session.lastUsedAt, now) : Infinity;
   if (!caller || idleTime > MAX_IDLE_TIME) throw new ApiError(401, 'signed-out');
-
-  // Noting use once a day keeps nearly every read free of a disk write.
-  if (idleTime > DAY) saveSession(db, { ...caller.session, lastUsedAt: now });
   return caller;
+}
+
+/** Noting use once a day keeps nearly every read free of a disk write. */
+export function noteUse(db: Db, session: Session, now: Instant): void {
+  if (timeBetween(session.lastUsedAt, now) > DAY) saveSession(db, { ...session, lastUsedAt: now });
 }
 
 /** Has the family's waiting syncs look again, so that a device whose session has ended hears of it at once. */
