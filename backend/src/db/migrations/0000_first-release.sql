@@ -184,7 +184,13 @@ CREATE TABLE `media` (
 --> statement-breakpoint
 CREATE INDEX `media_by_record` ON `media` (`recordId`);--> statement-breakpoint
 CREATE INDEX `media_by_uploader` ON `media` (`uploadedBy`);--> statement-breakpoint
-CREATE INDEX `media_by_fingerprint` ON `media` (`familyId`,`fingerprint`,`bytes`);--> statement-breakpoint
+CREATE INDEX `media_by_fingerprint` ON `media` (`familyId`,`fingerprint`);--> statement-breakpoint
+CREATE TABLE `mediaTotals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`bytes` integer NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `families`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `members` (
 	`id` text PRIMARY KEY NOT NULL,
 	`familyId` text NOT NULL,

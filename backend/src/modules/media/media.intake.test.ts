@@ -11,9 +11,10 @@ import {
   makeWebm,
   plainImage,
 } from '../../../../test/factories/media';
+import { childWithWaitingPhoto } from '../../../../test/factories/tasks';
 import { bodyOf, familyOfTwo, foundFamily } from '../../../../test/server/people';
 import { makeClip, makePhoto } from '../../../../test/server/photos';
-import { media } from './media.table';
+import { mediaTotals } from './media.table';
 
 async function upload(bytes) {
   const { child } = await familyOfTwo();
@@ -90,9 +91,8 @@ describe('limits', () => {
 
 describe('a family that has stored 20 GB', () => {
   async function familyAtQuota() {
-    const family = await familyOfTwo();
-    await family.parent.uploadPhoto();
-    family.server.runtime.db.update(media).set({ bytes: MAX_FAMILY_MEDIA_BYTES }).run();
+    const family = await childWithWaitingPhoto();
+    family.server.runtime.db.update(mediaTotals).set({ bytes: MAX_FAMILY_MEDIA_BYTES }).run();
     return family;
   }
 
@@ -109,6 +109,14 @@ describe('a family that has stored 20 GB', () => {
     await child.upload(await makePhoto());
 
     expect(server.storedFiles()).toEqual(filesBefore);
+  });
+
+  test('has room again once a photo is deleted', async () => {
+    const { parent, task } = await familyAtQuota();
+
+    await bodyOf(parent.delete(`/tasks/${task.id}`));
+
+    expect((await parent.upload(await makePhoto({ width: 8, height: 8 }))).status).toBe(201);
   });
 
   test('takes no room from another family', async () => {

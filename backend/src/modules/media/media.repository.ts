@@ -1,25 +1,28 @@
 import type { Instant } from '@duckrow/domain/time/instants';
-import { and, eq, isNull, lt, sql, sum } from 'drizzle-orm';
-import type { Context, FamilyScope } from '../../context';
+import { and, eq, isNull, lt, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
 import type { Db } from '../../db/connection';
 import { prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
-import { media, type Upload } from './media.table';
+import { media, mediaTotals, type Upload } from './media.table';
 
 export const findUpload = selectOneBy(media, media.id);
 export const listUploadsOfRecord = selectAllBy(media, media.recordId);
 export const listUploadsByMember = selectAllBy(media, media.uploadedBy);
 export const saveUpload = upsertInto(media);
+const findTotal = selectOneBy(mediaTotals, mediaTotals.id);
+const saveTotal = upsertInto(mediaTotals);
 
-const selectBytes = prepared((db) =>
-  db
-    .select({ bytes: sum(media.bytes).mapWith(Number) })
-    .from(media)
-    .where(eq(media.familyId, sql.placeholder('familyId')))
-    .prepare(),
-);
+export function countStoredBytes(db: Db, familyId: string): number {
+  return findTotal(db, familyId)?.bytes ?? 0;
+}
 
-export function countStoredBytes({ db, family }: FamilyScope): number {
-  return selectBytes(db).get({ familyId: family.id })?.bytes ?? 0;
+function addToStoredBytes(db: Db, familyId: string, bytes: number): void {
+  saveTotal(db, { id: familyId, bytes: countStoredBytes(db, familyId) + bytes });
+}
+
+export function addUpload(db: Db, upload: Upload): void {
+  saveUpload(db, upload);
+  addToStoredBytes(db, upload.familyId, upload.bytes);
 }
 
 const selectNames = prepared((db) =>
@@ -44,7 +47,8 @@ export function listUnattachedBefore(db: Db, cutoff: Instant): Upload[] {
     .all();
 }
 
-export function deleteUpload(context: Context, { id, familyId }: Upload): void {
+export function deleteUpload(context: Context, { id, familyId, bytes }: Upload): void {
   context.db.delete(media).where(eq(media.id, id)).run();
+  addToStoredBytes(context.db, familyId, -bytes);
   context.afterCommit(({ mediaFolder }) => mediaFolder.remove(familyId, id));
 }

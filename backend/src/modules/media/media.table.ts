@@ -22,8 +22,14 @@ export const media = sqliteTable(
   (table) => [
     index('media_by_record').on(table.recordId),
     index('media_by_uploader').on(table.uploadedBy),
-    index('media_by_fingerprint').on(table.familyId, table.fingerprint, table.bytes),
+    index('media_by_fingerprint').on(table.familyId, table.fingerprint),
   ],
 );
 
 export type Upload = typeof media.$inferSelect;
+
+/** The sum of each family's `media.bytes`, so that an upload need not add up every earlier one. */
+export const mediaTotals = sqliteTable('mediaTotals', {
+  id: familyColumn().primaryKey(),
+  bytes: integer().notNull(),
+});

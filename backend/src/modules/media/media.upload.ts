@@ -8,7 +8,7 @@ import { ApiError, InvalidError } from '../../errors';
 import { asMember } from '../../middleware/caller';
 import { thumbnailName } from './media.folder';
 import { cleanUpload } from './media.intake';
-import { countStoredBytes, saveUpload } from './media.repository';
+import { addUpload, countStoredBytes } from './media.repository';
 
 const readForm = promisify(
   multer({ limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 8, fieldSize: 1024 } }).single('file'),
@@ -23,8 +23,9 @@ async function readFilePart(request: Request, response: Response): Promise<Buffe
   return request.file.buffer;
 }
 
-function requireRoomFor(scope: FamilyScope, bytes: number): void {
-  if (countStoredBytes(scope) + bytes > MAX_FAMILY_MEDIA_BYTES) throw new ApiError(413, 'media-quota');
+function requireRoomFor({ db, family }: FamilyScope, bytes: number): void {
+  if (countStoredBytes(db, family.id) + bytes > MAX_FAMILY_MEDIA_BYTES)
+    throw new ApiError(413, 'media-quota');
 }
 
 /** Stores the request's file and returns its path. The file is on disk before any row names it. */
@@ -42,7 +43,7 @@ export async function receiveUpload(request: Request, response: Response): Promi
     await mediaFolder.save(familyId, files);
     asMember(request, (context) => {
       requireRoomFor(context, bytes.length);
-      saveUpload(context.db, {
+      addUpload(context.db, {
         id: name,
         familyId,
         uploadedBy: context.member.id,
