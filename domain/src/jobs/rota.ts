@@ -1,6 +1,6 @@
 import { groupBy, sortBy } from '../lists';
 import type { Member } from '../members';
-import type { PlainDate } from '../time/dates';
+import { mondayOf, type PlainDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 import type { Job, JobWeek } from './jobs';
 import { firstCachedWeek, listMondays, shiftWeek, weekAt } from './mondays';
@@ -44,6 +44,19 @@ export function listWeeks(rota: Rota, first: PlainDate, last: PlainDate = first)
     return [...stored, ...otherJobs.flatMap((job) => projectWeek(rota, job, weekOf) ?? [])];
   });
   return sortBy(weeks, (week) => week.dueAt);
+}
+
+/** Needs no job, which a child who has left its turns no longer has. */
+export function findWeekByJobId(rota: Rota, jobId: string, weekOf: PlainDate): JobWeek | undefined {
+  return listWeeks(rota, weekOf).find((week) => week.jobId === jobId);
+}
+
+/** A job's unpaused weeks from a Monday on, far enough for every child to have a turn after next week. */
+export function comingTurns(rota: Rota, job: Job, from: PlainDate): JobWeek[] {
+  const first = job.pausedUntil !== null && job.pausedUntil > from ? mondayOf(job.pausedUntil) : from;
+  return listMondays(first, shiftWeek(first, job.childIds.length + 1))
+    .flatMap((weekOf) => findWeek(rota, job, weekOf) ?? [])
+    .filter((week) => !week.paused);
 }
 
 /** A job's last eight weeks, ending with this one. */

@@ -16,11 +16,16 @@ export const scheduleReportSchema = z.object({ cursor: z.string().max(100), unti
 
 export type ScheduleReport = z.output<typeof scheduleReportSchema>;
 
+/** Proof, an excuse or a pause cancels a week's warning. */
+export function needsWarning(week: JobWeek): boolean {
+  return week.status === 'open' && !week.paused && !week.excused;
+}
+
 /** The weeks whose warning rings after `from` and no later than `until`, soonest first. */
 export function warningsBetween(rota: Rota, from: Instant, until: Instant): JobWeek[] {
   const lastWeek = weekAt(addTime(until, MAX_WARN_HOURS * HOUR), rota.zone);
   const weeks = listWeeks(rota, weekAt(from, rota.zone), lastWeek)
-    .filter((week) => week.status === 'open' && !week.paused && !week.excused)
+    .filter(needsWarning)
     .filter((week) => week.warnAt > from && week.warnAt <= until);
   return sortBy(weeks, (week) => week.warnAt);
 }
