@@ -8,7 +8,7 @@ export interface Standing extends Score {
   rank: number;
   /** Points short of the target or, where there is none, of the leader. */
   toGo: number;
-  /** How far along that same distance, from 0 to 1. */
+  /** How far along the lane, from 0 to 1. */
   progress: number;
 }
 
@@ -18,6 +18,12 @@ function totalOf({ totals }: Competition, memberId: string): number {
 
 function highestTotal({ totals }: Competition): number {
   return Math.max(0, ...Object.values(totals));
+}
+
+/** Without a target, a lane has room for one more activity, so that the leader moves when scoring too. */
+function laneLength(competition: Competition): number {
+  const bestActivity = Math.max(...competition.activities.map((activity) => activity.points));
+  return competition.target ?? highestTotal(competition) + bestActivity;
 }
 
 /** Every participant, best first. Rank 1 does not make a winner: only `winnerIds` does. */
@@ -31,7 +37,7 @@ export function standingsOf(competition: Competition): Standing[] {
       points,
       rank: ahead.length + 1,
       toGo: Math.max(0, goal - points),
-      progress: goal === 0 ? 0 : Math.min(1, points / goal),
+      progress: Math.min(1, points / laneLength(competition)),
     };
   });
   return sortBy(standings, (standing) => standing.rank);
@@ -43,10 +49,14 @@ export function leaderIdsOf(competition: Competition): string[] {
   return competition.participantIds.filter((memberId) => totalOf(competition, memberId) === highest);
 }
 
+export function isTargetReached(competition: Competition): boolean {
+  return competition.target !== null && highestTotal(competition) >= competition.target;
+}
+
 /** Whether these points would be the first to reach the target. */
 export function wouldWin(competition: Competition, { memberId, points }: Score): boolean {
   const { status, target } = competition;
-  if (status === 'finished' || target === null || highestTotal(competition) >= target) return false;
+  if (status === 'finished' || target === null || isTargetReached(competition)) return false;
   return totalOf(competition, memberId) + points >= target;
 }
 
