@@ -35,6 +35,17 @@ export function fakeNetwork() {
       });
     },
 
+    /** Resolves, once the server has answered, to a function that lets that answer reach the phone. */
+    holdNextAnswerTo(request) {
+      return new Promise((onAnswered) => {
+        network.once(request, async (send) => {
+          const answer = await send();
+          await new Promise((release) => onAnswered(release));
+          return answer;
+        });
+      });
+    },
+
     answerNext(request, status, data = '') {
       network.once(request, async () => ({ status, data, headers: {} }));
     },

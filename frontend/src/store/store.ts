@@ -34,10 +34,11 @@ export interface AppState extends Snapshot {
 
 export type Store = StoreApi<AppState>;
 
-export const SIGNED_OUT: Omit<AppState, 'now' | 'outbox' | 'strandedWrites'> = {
+export const SIGNED_OUT: Omit<AppState, 'now' | 'strandedWrites'> = {
   ...EMPTY_SNAPSHOT,
   session: null,
   records: {},
+  outbox: [],
   notes: NO_NOTES,
   isOffline: false,
   isSendingStalled: false,
@@ -46,7 +47,7 @@ export const SIGNED_OUT: Omit<AppState, 'now' | 'outbox' | 'strandedWrites'> = {
 };
 
 export function createAppStore(now: Instant): Store {
-  return createStore<AppState>(() => ({ ...SIGNED_OUT, outbox: [], strandedWrites: [], now }));
+  return createStore<AppState>(() => ({ ...SIGNED_OUT, strandedWrites: [], now }));
 }
 
 export function selectMe({ records, session }: AppState): Member | undefined {

@@ -24,10 +24,14 @@ export async function takeRecoverably(
   }
 }
 
+export function forgetInterruptedPhoto({ storage }: Services): Promise<void> {
+  return storage.removeItem(RESUME_KEY);
+}
+
 export async function recoverInterruptedPhoto(services: Services): Promise<Resume | null> {
   const resume = await readJson<Resume>(services.storage, RESUME_KEY);
   if (!resume) return null;
-  await services.storage.removeItem(RESUME_KEY);
+  await forgetInterruptedPhoto(services);
   const image = await services.camera.recoverInterrupted();
   return image && { ...resume, params: { ...resume.params, photoPath: await keepPhoto(services, image) } };
 }

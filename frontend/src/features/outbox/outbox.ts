@@ -6,7 +6,7 @@ import type { Store } from '../../store/store';
 import { readAllJson, removeKeys, storageKey, writeJson } from '../../store/stored-json';
 import { UPLOAD_NAME_PREFIX } from '../media/kept-path';
 import { layOver } from './overlay';
-import { attachmentOf, kindOf, type QueuedWrite } from './queued-write';
+import { attachmentOf, isUnsent, kindOf, type QueuedWrite } from './queued-write';
 import type { WriteInputs, WriteName } from './write-kinds';
 
 const KEY_PREFIX = storageKey('outbox/');
@@ -17,7 +17,7 @@ function storageKeyOf(write: QueuedWrite): string {
   return `${KEY_PREFIX}${write.sequence}`;
 }
 
-/** The writes that the server has not confirmed. Each change reaches the disk before it reaches the screen. */
+/** The writes that the server has not confirmed. Each reaches the disk before it reaches the screen. */
 export class Outbox {
   private readonly services: Services;
   private readonly store: Store;
@@ -38,9 +38,12 @@ export class Outbox {
       );
       const memberId = this.store.getState().session?.memberId;
       this.lastSequence = Math.max(this.lastSequence, writes.at(-1)?.sequence ?? 0);
-      this.store.setState({ strandedWrites: writes.filter((write) => write.memberId !== memberId) });
+      const others = writes.filter((write) => write.memberId !== memberId);
+      this.store.setState({ strandedWrites: others.filter(isUnsent) });
       this.show(writes.filter((write) => write.memberId === memberId));
-      await this.removeFilesExceptThoseOf(writes);
+
+      // Tidying is tried again at each opening, and must not prevent this one.
+      await this.tidy(others.filter((write) => !isUnsent(write))).catch(() => undefined);
     });
   }
 
@@ -64,7 +67,11 @@ export class Outbox {
         reason: null,
         uploadedPath: null,
       };
-      await writeJson(this.services.storage, storageKeyOf(write), write);
+      await this.save(write).catch(async (error: unknown) => {
+        // iOS keeps a row that it failed to write in memory, and saves it along with the next.
+        await this.services.storage.removeItem(storageKeyOf(write));
+        throw error;
+      });
       this.store.setState((state) => ({
         outbox: [...state.outbox, write],
         records: layOver(state.records, [write]),
@@ -78,7 +85,10 @@ export class Outbox {
       const write = this.store.getState().outbox.find((queued) => queued.key === key);
       if (!write) return;
       const advanced = { ...write, ...progress };
-      await writeJson(this.services.storage, storageKeyOf(write), advanced);
+      await this.save(advanced).catch((error: unknown) => {
+        // A full phone must still empty its outbox. Progress that is lost costs only a harmless repeat.
+        if (write.state !== 'waiting') throw error;
+      });
 
       const outbox = this.store.getState().outbox.map((queued) => (queued.key === key ? advanced : queued));
       if (write.reason === advanced.reason) this.store.setState({ outbox });
@@ -106,14 +116,21 @@ export class Outbox {
     });
   }
 
+  private save(write: QueuedWrite): Promise<void> {
+    return writeJson(this.services.storage, storageKeyOf(write), write);
+  }
+
   private show(outbox: QueuedWrite[]): void {
     this.store.setState(({ confirmed }) => ({ outbox, records: layOver(confirmed, outbox) }));
   }
 
-  /** A form that was abandoned leaves its photo behind. */
-  private async removeFilesExceptThoseOf(writes: QueuedWrite[]): Promise<void> {
-    const { files } = this.services;
-    const needed = new Set(writes.map((write) => attachmentOf(write)?.fileName));
+  /** Removes what an ended session had already sent, and the files of those writes and of abandoned forms. */
+  private async tidy(sentByOthers: QueuedWrite[]): Promise<void> {
+    const { files, storage } = this.services;
+    await removeKeys(storage, sentByOthers.map(storageKeyOf));
+
+    const { outbox, strandedWrites } = this.store.getState();
+    const needed = new Set([...outbox, ...strandedWrites].map((write) => attachmentOf(write)?.fileName));
     const unneeded = (await files.list()).filter(
       (name) => name.startsWith(UPLOAD_NAME_PREFIX) && !needed.has(name),
     );

@@ -42,13 +42,19 @@ export function attachmentOf(write: QueuedWrite): Attachment | undefined {
   return undefined;
 }
 
+function namesAnyOf(ids: Set<string>, value: unknown): boolean {
+  if (typeof value === 'string') return ids.has(value);
+  return (
+    typeof value === 'object' && value !== null && Object.values(value).some((part) => namesAnyOf(ids, part))
+  );
+}
+
 /** The writes that are on their way: not refused, and not naming a record whose own create is held up. */
 export function withoutHeldUp(outbox: QueuedWrite[]): QueuedWrite[] {
-  const unmadeIds: string[] = [];
+  const unmadeIds = new Set<string>();
   return outbox.filter((write) => {
-    const isHeldUp =
-      write.state === 'refused' || unmadeIds.some((id) => JSON.stringify(write.input).includes(id));
-    if (isHeldUp && kindOf(write).creates) unmadeIds.push(write.input.id);
+    const isHeldUp = write.state === 'refused' || (unmadeIds.size > 0 && namesAnyOf(unmadeIds, write.input));
+    if (isHeldUp && kindOf(write).creates) unmadeIds.add(write.input.id);
     return !isHeldUp;
   });
 }

@@ -1,5 +1,5 @@
 import { createApi, type Api, type ApiRequest } from '../../api/api';
-import { codeOf, Failure } from '../../api/failure';
+import { codeOf, Failure, isRefusal } from '../../api/failure';
 import type { Unsubscribe } from '../../services/system';
 import type { LocalData } from '../local-data';
 import type { QueuedWrite } from '../outbox/queued-write';
@@ -71,6 +71,7 @@ export class Connection {
   }
 
   private async send(): Promise<void> {
+    if (this.isClosed) return;
     if (!this.sending && this.nextWrite()) this.sending = this.sendUntilFailure();
     await this.sending;
   }
@@ -78,8 +79,11 @@ export class Connection {
   private async sendUntilFailure(): Promise<void> {
     const sending = { api: this.api, files: this.data.services.files, outbox: this.data.outbox };
     try {
-      for (let write = this.nextWrite(); write; write = this.nextWrite()) await sendWrite(sending, write);
-      this.backoff.reset();
+      for (let write = this.nextWrite(); write; write = this.nextWrite()) {
+        await sendWrite(sending, write);
+        // After each write, so that a long outbox on a patchy connection does not wait ever longer.
+        this.backoff.reset();
+      }
       this.feed.refresh().catch(() => undefined);
     } catch {
       this.backoff.retryLater(() => void this.send());
@@ -96,5 +100,6 @@ export class Connection {
     const code = codeOf(error);
     if (code === 'signed-out') this.onSessionEnded();
     if (code === 'unreachable' || code === 'timed-out') this.noteOffline(true);
+    if (isRefusal(error)) this.noteOffline(false);
   }
 }

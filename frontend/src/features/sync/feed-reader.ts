@@ -83,7 +83,8 @@ export class FeedReader {
       signal,
     });
 
-    if (hasNews(feed)) {
+    // A write leaves the outbox only once its result is on the disk, where an earlier save may have failed to put it.
+    if (hasNews(feed) || arrived.length > 0) {
       const confirmed = applyFeed(before.confirmed, feed);
       store.setState((state) => ({
         confirmed,
@@ -91,8 +92,8 @@ export class FeedReader {
         records: layOver(confirmed, state.outbox),
       }));
       await cache.save(confirmed, feed.cursor);
+      await outbox.remove(arrived);
     }
-    await outbox.remove(arrived);
     this.backoff.reset();
   }
 }
