@@ -5,15 +5,23 @@ import { Pill } from '../../components/design/Pill';
 import { WaitingPill } from '../../components/feedback/WaitingPill';
 import { keptFileName } from '../../features/media/kept-path';
 import { useIsWaiting } from '../../hooks/useRecords';
+import { dotted } from '../../i18n/formats';
 import { useFormats } from '../../providers/FormatsProvider';
 
-/** The time that a reminder rings at, unless it is unsent or switched off. */
+/** A reminder's time, and whether it is switched off or unsent. */
 export function ReminderStatus({ reminder }: { reminder: Reminder }): ReactNode {
   const { id, audioPath, active, time } = reminder;
   const { t } = useTranslation();
   const formats = useFormats();
   const isWaiting = useIsWaiting(id);
-  if (isWaiting) return <WaitingPill hasFile={audioPath !== null && keptFileName(audioPath) !== null} />;
-  if (!active) return <Pill icon="notifications-off" tone="plain" label={t('reminders.off')} />;
-  return <Pill icon="alarm" tone="purple" label={formats.time(time)} />;
+  return (
+    <>
+      {active ? (
+        <Pill icon="alarm" tone="purple" label={formats.time(time)} />
+      ) : (
+        <Pill icon="notifications-off" tone="plain" label={dotted(formats.time(time), t('reminders.off'))} />
+      )}
+      {isWaiting && <WaitingPill hasFile={audioPath !== null && keptFileName(audioPath) !== null} />}
+    </>
+  );
 }

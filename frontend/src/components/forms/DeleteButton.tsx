@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeletion } from '../../hooks/useDeletion';
+import { IconButton } from '../design/IconButton';
+
+/** The bin in an editor's header. */
+export function DeleteButton(record: Parameters<typeof useDeletion>[0]): ReactNode {
+  const { t } = useTranslation();
+  const deletion = useDeletion(record);
+  return (
+    <IconButton
+      icon="trash-outline"
+      label={t('common.delete')}
+      isDisabled={deletion.isBusy}
+      onPress={deletion.run}
+    />
+  );
+}
