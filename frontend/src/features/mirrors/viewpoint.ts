@@ -31,8 +31,7 @@ export function viewpointOf({ store, services, i18n }: Client): Viewpoint {
   };
 }
 
-/** Puts the member's name on a title that is somebody else's. */
-export function titleFor(memberId: string | null, title: string, { records, me, t }: Viewpoint): string {
-  const other = memberId === me.id ? undefined : findRecord(records, 'members', memberId);
-  return other ? t('alerts.named', { name: other.displayName, title }) : title;
+/** The name to put on an item, which is none on the member's own and on the whole family's. */
+export function nameIfOther(memberId: string | null, { records, me }: Viewpoint): string | undefined {
+  return memberId === me.id ? undefined : findRecord(records, 'members', memberId)?.displayName;
 }

@@ -1,6 +1,6 @@
 import { dateAt } from '@duckrow/domain/time/zones';
 import { createFormats, dotted, type Formats } from '../../i18n/formats';
-import { titleFor, type Viewpoint } from '../mirrors/viewpoint';
+import { nameIfOther, type Viewpoint } from '../mirrors/viewpoint';
 import type { Alert } from './alerts';
 
 interface Words {
@@ -35,5 +35,6 @@ function describeSubject(alert: Alert, viewpoint: Viewpoint): Words {
 /** On a parent's phone, a child's alert carries the child's name. */
 export function wordsOfAlert(alert: Alert, viewpoint: Viewpoint): Words {
   const { title, body } = describeSubject(alert, viewpoint);
-  return { title: titleFor(alert.memberId, title, viewpoint), body };
+  const name = nameIfOther(alert.memberId, viewpoint);
+  return { title: name ? viewpoint.t('alerts.named', { name, title }) : title, body };
 }
