@@ -1,8 +1,7 @@
 import { expect, test } from '../browser/fixtures';
-import { addTask, addTasks } from '../factories/tasks';
+import { addTask, addTasks, sendProof } from '../factories/tasks';
 
 async function sendPhoto(phone, title = 'Tidy your room') {
-  await phone.tap('Tasks');
   await phone.row(title).click();
   await phone.givePhoto('Take a photo');
   await phone.tap('Send');
@@ -84,12 +83,54 @@ test('a photo sent offline outlasts a restart and arrives after reconnecting', a
 test('the gallery is offered when the camera is denied', async ({ parent, child, openPhone }) => {
   await addTask(parent, child);
   const mia = await openPhone(child, { deny: 'camera' });
-  await mia.tap('Tasks');
-  await mia.row('Tidy your room').click();
 
   await mia.tap('Take a photo');
   await expect(mia.text('The camera is switched off')).toBeVisible();
   await mia.givePhoto('Choose from gallery');
 
   await expect(mia.button('Send')).toBeVisible();
+});
+
+test('a child goes from Home to a sent photo in two taps', async ({ parent, child, openPhone }) => {
+  await addTask(parent, child);
+  const mia = await openPhone(child);
+
+  await mia.givePhoto('Take a photo');
+  await mia.tap('Send');
+
+  await expect(mia.text('Sent')).toBeVisible();
+});
+
+test('a parent approves five waiting photos, oldest first, in six taps from Home', async ({
+  server,
+  parent,
+  child,
+  openPhone,
+}) => {
+  const tasks = await addTasks(parent, child, 5);
+  for (const task of tasks) {
+    await sendProof(child, task);
+    await server.runFor(60_000);
+  }
+  const mum = await openPhone(parent);
+
+  await mum.tap('Review');
+  for (const { title } of tasks) {
+    await expect(mum.text(title)).toBeVisible();
+    await mum.tap('Approve');
+  }
+
+  await expect(mum.text('No photos are waiting.')).toBeVisible();
+});
+
+test('a photo under review opens full screen and zooms', async ({ parent, child, openPhone }) => {
+  await sendProof(child, (await addTask(parent, child)).body);
+  const mum = await openPhone(parent);
+  await mum.tap('Review');
+  await mum.tap('Open the photo: Tidy your room');
+
+  await mum.tap('Zoom');
+
+  const photo = mum.page.getByRole('img', { name: 'Tidy your room' });
+  await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(2 * 390);
 });

@@ -1,7 +1,8 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useAppState } from '../hooks/useAppState';
 import { useLiveClient } from '../hooks/useLiveClient';
 import { FormatsProvider } from '../providers/FormatsProvider';
+import { useServices } from '../providers/client-context';
 import { MembershipContext } from '../providers/membership-context';
 import { competitionScreens } from '../screens/competitions/routes';
 import { countdownScreens } from '../screens/countdowns/routes';
@@ -31,8 +32,12 @@ export function RootNavigator(): ReactNode {
   const family = useAppState(selectFamily);
   const membership = useMemo(() => member && family && { member, family }, [member, family]);
 
+  const { crashReports } = useServices();
+  const memberId = session?.memberId ?? null;
+  useEffect(() => crashReports.identify(memberId), [crashReports, memberId]);
+
   if (!session) return <Navigator key="signed-out">{signedOutScreens}</Navigator>;
-  if (!session.memberId) return <Navigator key="no-family">{noFamilyScreens}</Navigator>;
+  if (!memberId) return <Navigator key="no-family">{noFamilyScreens}</Navigator>;
   if (!membership) return <FirstSyncScreen />;
 
   return (

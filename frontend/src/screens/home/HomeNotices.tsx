@@ -14,6 +14,7 @@ export function HomeNotices(): ReactNode {
   const zone = useOtherZoneName();
   const trouble = useAppState((state) => state.notificationTrouble);
   const isOffline = useAppState((state) => state.isOffline);
+  const mayResetPassword = useAppState((state) => state.mayResetPassword);
   const isStalled = useAppState((state) => state.isSendingStalled);
   const refused = useAppState((state) => state.outbox.filter((write) => write.state === 'refused').length);
   const waiting = useAppState((state) => state.outbox.filter((write) => write.state === 'waiting').length);
@@ -49,6 +50,13 @@ export function HomeNotices(): ReactNode {
       )}
       {trouble === 'push-failed' && !isOffline && (
         <Notice tone="amber" icon="notifications-off" message={t('home.pushFailed')} />
+      )}
+      {mayResetPassword && (
+        <Notice
+          icon="key"
+          message={t('home.signedInByCode')}
+          action={{ label: t('home.newPassword'), onPress: () => navigation.navigate('Password') }}
+        />
       )}
       {zone && <Notice icon="globe" message={t('time.inZone', { zone })} />}
     </>

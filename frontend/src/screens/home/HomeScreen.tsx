@@ -5,19 +5,26 @@ import { SceneHeader } from '../../components/scenes/SceneHeader';
 import { useToday } from '../../hooks/useTime';
 import { useFormats } from '../../providers/FormatsProvider';
 import { useMe } from '../../providers/membership-context';
+import { AddMenu } from './AddMenu';
+import { ChildHome } from './ChildHome';
 import { HomeNotices } from './HomeNotices';
+import { NextCountdown } from './NextCountdown';
+import { ParentHome } from './ParentHome';
+import { PointsButton } from './PointsButton';
 import { Shortcuts } from './Shortcuts';
-import { WaitingPhotosCard } from './WaitingPhotosCard';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
   const date = useFormats().date(useToday(), 'weekdayAndDay');
-  const title = me.role === 'parent' ? t('home.today') : t('home.greeting', { name: me.displayName });
+  const isParent = me.role === 'parent';
+  const control = isParent ? <AddMenu /> : <PointsButton member={me} />;
+  const title = isParent ? t('home.today') : t('home.greeting', { name: me.displayName });
   return (
-    <Screen scene={<SceneHeader lead={date} title={title} />}>
+    <Screen scene={<SceneHeader lead={date} title={title} control={control} />}>
       <HomeNotices />
-      <WaitingPhotosCard />
+      {isParent ? <ParentHome /> : <ChildHome />}
+      <NextCountdown />
       <Shortcuts />
     </Screen>
   );

@@ -9,12 +9,13 @@ interface Props {
   tone: Tone;
   lead: string;
   title: string;
+  note?: string | null;
   beside?: ReactNode;
   action: ButtonProps;
 }
 
 /** The one solid card at the top of Home: the next thing to do. */
-export function LeadCard({ tone, lead, title, beside, action }: Props): ReactNode {
+export function LeadCard({ tone, lead, title, note, beside, action }: Props): ReactNode {
   return (
     <View style={[styles.card, { backgroundColor: tones[tone].solid }]}>
       <View style={styles.heading}>
@@ -25,6 +26,11 @@ export function LeadCard({ tone, lead, title, beside, action }: Props): ReactNod
           <Text variant="heading" color={colors.onSolid}>
             {title}
           </Text>
+          {note ? (
+            <Text color={colors.onSolid} numberOfLines={3}>
+              {note}
+            </Text>
+          ) : null}
         </View>
         {beside}
       </View>

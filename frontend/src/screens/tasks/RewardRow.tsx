@@ -6,6 +6,8 @@ import { IconWell } from '../../components/design/IconWell';
 import { Pill } from '../../components/design/Pill';
 import { Row } from '../../components/design/Row';
 import { useAction } from '../../hooks/useAction';
+import { useRecord } from '../../hooks/useRecords';
+import { dotted } from '../../i18n/formats';
 import { useClient } from '../../providers/client-context';
 import { useIsParent } from '../../providers/membership-context';
 
@@ -39,4 +41,11 @@ export function RewardRow({ task, detail }: { task: Task; detail: string }): Rea
       trailing={task.status === 'approved' && <RewardState task={task} />}
     />
   );
+}
+
+/** A reward in a list, with who earned it and for what. */
+export function EarnedRewardRow({ task }: { task: Task }): ReactNode {
+  const isParent = useIsParent();
+  const child = useRecord('members', task.childId);
+  return <RewardRow task={task} detail={dotted(isParent && child?.displayName, task.title)} />;
 }

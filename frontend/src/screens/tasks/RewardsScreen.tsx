@@ -1,5 +1,5 @@
 import { sortBy } from '@duckrow/domain/lists';
-import { isRewardOwed, type Task } from '@duckrow/domain/tasks';
+import { isRewardOwed } from '@duckrow/domain/tasks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/design/Card';
@@ -7,21 +7,10 @@ import { ChildFilter } from '../../components/design/ChildFilter';
 import { ListScreen } from '../../components/design/ListScreen';
 import { Text } from '../../components/design/Text';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { useRecord, useRecords } from '../../hooks/useRecords';
-import { dotted } from '../../i18n/formats';
+import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsParent } from '../../providers/membership-context';
-import { RewardRow } from './RewardRow';
-
-function RewardCard({ task }: { task: Task }): ReactNode {
-  const isParent = useIsParent();
-  const child = useRecord('members', task.childId);
-  return (
-    <Card hasRows>
-      <RewardRow task={task} detail={dotted(isParent && child?.displayName, task.title)} />
-    </Card>
-  );
-}
+import { EarnedRewardRow } from './RewardRow';
 
 export function RewardsScreen({ route }: ScreenProps<'Rewards'>): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +33,9 @@ export function RewardsScreen({ route }: ScreenProps<'Rewards'>): ReactNode {
         <>
           {task === earned[0] && <Text variant="overline">{t('rewards.earnedHeading')}</Text>}
           {task === given[0] && <Text variant="overline">{t('rewards.givenHeading')}</Text>}
-          <RewardCard task={task} />
+          <Card hasRows>
+            <EarnedRewardRow task={task} />
+          </Card>
         </>
       )}
       whenEmpty={<EmptyState message={t('rewards.empty')} />}

@@ -1,7 +1,6 @@
 import { MAX_ACTIVE_TASKS } from '@duckrow/domain/tasks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/design/Button';
 import { Card } from '../../components/design/Card';
 import { ChildFilter } from '../../components/design/ChildFilter';
 import { IconWell } from '../../components/design/IconWell';
@@ -10,11 +9,11 @@ import { Row } from '../../components/design/Row';
 import { Screen } from '../../components/design/Screen';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
-import { Notice } from '../../components/feedback/Notice';
-import { activeTasksOf, isAtTaskLimit } from '../../features/tasks/active-tasks';
+import { activeTasksOf } from '../../features/tasks/active-tasks';
 import { useChildren, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsParent, useMe } from '../../providers/membership-context';
+import { AddTaskButton } from './AddTaskButton';
 import { TaskRow } from './TaskRow';
 
 export function TasksScreen({ route, navigation }: ScreenProps<'Tasks'>): ReactNode {
@@ -35,18 +34,6 @@ export function TasksScreen({ route, navigation }: ScreenProps<'Tasks'>): ReactN
   }
 
   const tasks = activeTasksOf(allTasks, childId);
-  const isFull = isAtTaskLimit(allTasks, childId);
-  const footer = isParent && (
-    <>
-      {isFull && <Notice tone="amber" message={t('errors.task-limit')} />}
-      <Button
-        icon="add"
-        label={t('tasks.add')}
-        isDisabled={isFull}
-        onPress={() => navigation.navigate('TaskEditor', { childId })}
-      />
-    </>
-  );
 
   return (
     <Screen
@@ -58,7 +45,7 @@ export function TasksScreen({ route, navigation }: ScreenProps<'Tasks'>): ReactN
           label={t('common.placeOfTotal', { place: tasks.length, total: MAX_ACTIVE_TASKS })}
         />
       }
-      footer={footer}
+      footer={isParent && <AddTaskButton childId={childId} />}
     >
       {isParent && <ChildFilter childId={childId} onChange={setChosenId} offersAll={false} />}
       {tasks.length === 0 ? (
