@@ -1,6 +1,7 @@
 import type { DeviceEvent } from '../../services/device-calendar';
 import type { Services } from '../../services/services';
 import { readJson, storageKey, writeJson } from '../../store/stored-json';
+import type { StopReason } from './calendar-switch';
 
 const LINK_KEY = storageKey('calendar-link');
 
@@ -22,22 +23,27 @@ function saveLink({ storage }: Services, link: CalendarLink): Promise<void> {
 }
 
 /** Whatever an earlier install, an interrupted run or another device has left would show as duplicates. */
-async function startAfresh(services: Services): Promise<CalendarLink> {
+async function startAfresh(services: Services): Promise<CalendarLink | StopReason> {
   const { calendar } = services;
   for (const id of await calendar.listOwnCalendars()) await calendar.deleteCalendar(id);
-  const link = { deviceCalendarId: await calendar.createCalendar(), itemMap: {}, isTrusted: true };
+  const deviceCalendarId = await calendar.createCalendar().catch(() => null);
+  if (deviceCalendarId === null) return 'calendar-refused';
+
+  const link = { deviceCalendarId, itemMap: {}, isTrusted: true };
   await saveLink(services, link);
   return link;
 }
 
 /**
- * Null when this phone's calendar has gone. It is not made again unasked: another device on the same
- * iCloud account may have replaced it, and the two would go on deleting each other's.
+ * The link to write through, or why there is none. A calendar that has gone is not made again unasked: another
+ * device on the same iCloud account may have replaced it, and the two would go on deleting each other's.
  */
-export async function openLinkedCalendar(services: Services): Promise<CalendarLink | null> {
+export async function openLinkedCalendar(services: Services): Promise<CalendarLink | StopReason> {
   const link = await readLink(services);
   if (!link?.isTrusted) return startAfresh(services);
-  return (await services.calendar.listOwnCalendars()).includes(link.deviceCalendarId) ? link : null;
+  return (await services.calendar.listOwnCalendars()).includes(link.deviceCalendarId)
+    ? link
+    : 'calendar-gone';
 }
 
 export async function writeEvents(

@@ -120,6 +120,26 @@ test('signing out removes the events', async () => {
   expect(titlesOn(phone)).toEqual([DENTIST]);
 });
 
+test('sync turns off, with the reason, on a phone that takes no new calendar', async () => {
+  const { phone, calendar } = await phoneWithTest();
+  jest.spyOn(calendar, 'createCalendar').mockRejectedValue(new Error('No account allows it'));
+
+  await turnSync(phone, true);
+
+  expect(await switchOf(phone)).toEqual({ isOn: false, reason: 'calendar-refused' });
+});
+
+test('turning sync on again after access has come back makes no duplicates', async () => {
+  const { phone, calendar } = await syncingPhone();
+  calendar.isDenied = true;
+  await phone.client.catchUp();
+  calendar.isDenied = false;
+
+  await turnSync(phone, true);
+
+  expect(titlesOn(phone)).toEqual([DENTIST, FRACTIONS]);
+});
+
 describe('without access', () => {
   test('sync stays off, with the reason', async () => {
     const { phone, calendar } = await phoneWithTest();

@@ -12,9 +12,9 @@ export function createCalendarMirror(client: Client): Mirror {
     if (!store.getState().notes.syncsCalendar) return removeLinkedCalendar(services);
     if (!(await services.calendar.hasAccess())) return stopCalendarSync(client, 'denied');
 
-    const link = await openLinkedCalendar(services);
-    if (!link) return stopCalendarSync(client, 'calendar-gone');
-    await writeEvents(services, link, planEvents(viewpointOf(client)));
+    const opened = await openLinkedCalendar(services);
+    if (typeof opened === 'string') return stopCalendarSync(client, opened);
+    await writeEvents(services, opened, planEvents(viewpointOf(client)));
   }
 
   async function clear(): Promise<void> {

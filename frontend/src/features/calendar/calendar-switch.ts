@@ -4,7 +4,7 @@ import type { Client } from '../client';
 
 const STOP_REASON_KEY = storageKey('calendar-stop-reason');
 
-type StopReason = 'denied' | 'calendar-gone';
+export type StopReason = 'denied' | 'calendar-refused' | 'calendar-gone';
 
 /** Why the sync turned itself off, if it did. */
 export function readStopReason(storage: Storage): Promise<StopReason | null> {
