@@ -32,13 +32,18 @@ export function JobWeekRow({ week, isUnderItsDay = false }: Props): ReactNode {
 
   const due = isUnderItsDay ? formats.timeAt(dueAt) : formats.moment(dueAt);
   const when = week.paused && dayBack ? t('jobs.backOn', { date: formats.date(dayBack, 'shortDay') }) : due;
-  const whoAndWhen = dotted(child?.displayName, when);
+  const reason = week.status === 'declined' && week.comment;
+  const lines = [
+    dotted(child?.displayName, when),
+    isUnderItsDay && warning,
+    reason && t('common.quoted', { text: reason }),
+  ];
 
   return (
     <Row
       leading={child ? <Avatar color={child.avatarColor} /> : <ChoreWell icon={week.icon} />}
       title={week.title}
-      detail={isUnderItsDay && warning ? `${whoAndWhen}\n${warning}` : whoAndWhen}
+      detail={lines.filter(Boolean).join('\n')}
       trailing={<JobWeekPills week={week} />}
       onPress={() => navigation.navigate('JobWeek', { jobId, weekOf })}
     />
