@@ -30,6 +30,13 @@ describe('standings', () => {
     expect(standingsOf(race).map(({ toGo }) => toGo)).toEqual([0, 15, 20]);
   });
 
+  test('without a target the leader still moves on by scoring', () => {
+    const [before] = standingsOf(competitionRecord({ ...MOST_POINTS, totals: { mia: 10 } }));
+    const [after] = standingsOf(competitionRecord({ ...MOST_POINTS, totals: { mia: 15 } }));
+
+    expect(after.progress).toBeGreaterThan(before.progress);
+  });
+
   test('everyone is on the start line until somebody scores', () => {
     const race = competitionRecord(MOST_POINTS);
 

@@ -99,12 +99,16 @@ export function competitionFormSchema(
   { members, zone, now }: Household,
   edited?: Competition,
 ): z.ZodType<CompetitionDetails, CompetitionForm> {
+  const locked = lockedTerms(edited);
   return z
     .custom<CompetitionForm>()
-    .transform((form): TypedDetails => ({ ...form, ...(lockedTerms(edited) ?? typedTerms(form, zone)) }))
+    .transform((form): TypedDetails => ({ ...form, ...(locked ?? typedTerms(form, zone)) }))
     .pipe(
       competitionDetailsSchema
-        .refine(({ endsAt }) => !endsAt || endsAt > now, refusal('end-passed', 'endsAt'))
+        .refine(
+          ({ endsAt }) => locked !== undefined || !endsAt || endsAt > now,
+          refusal('end-passed', 'endsAt'),
+        )
         .refine(
           ({ participantIds }) => mayRace(participantIds, members, edited?.participantIds),
           refusal('parents-cannot-compete', 'participantIds'),

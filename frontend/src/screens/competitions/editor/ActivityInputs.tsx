@@ -41,7 +41,7 @@ export function ActivityInputs({ control, index, onRemove }: Props): ReactNode {
 
   return (
     <View style={styles.activity}>
-      <Inline>
+      <Inline style={styles.inputs}>
         <View style={styles.name}>
           <TextBox
             ref={nameRef}
@@ -85,7 +85,9 @@ export function ActivityInputs({ control, index, onRemove }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  activity: { gap: space.xs },
-  name: { flexGrow: 1, flexBasis: 160 },
+  activity: { gap: space.xs, marginBottom: space.sm },
+  // On a narrow screen the points drop below their name, and must stay closer to it than to the next.
+  inputs: { rowGap: space.xs },
+  name: { flexGrow: 1, flexBasis: 136 },
   star: { paddingEnd: 10 },
 });

@@ -2,6 +2,7 @@ import type { Activity, Competition } from '@duckrow/domain/competitions/competi
 import type { Member } from '@duckrow/domain/members';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/design/Chip';
 import { Sheet } from '../../../components/feedback/Sheet';
 import { Field } from '../../../components/forms/Field';
 import { MemberTiles } from '../../../components/forms/MemberTiles';
@@ -19,31 +20,34 @@ interface Props {
   onClose: () => void;
 }
 
-/** Asks who did what. The tap on the activity is the last one. */
+/** Asks who did what, in either order. The second answer is the last tap. */
 export function LogActivitySheet({ competition, onChoose, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const members = useMembers().filter(({ id }) => competition.participantIds.includes(id));
-  const [memberId, setMemberId] = useState<string>();
-  const [hasSkippedWho, setHasSkippedWho] = useState(false);
-  const member = members.find(({ id }) => id === memberId);
+  const [chosen, setChosen] = useState<Partial<Deed>>({});
 
-  function chooseActivity(activity: Activity): void {
-    if (member) onChoose({ member, activity });
-    else setHasSkippedWho(true);
+  function answer(part: Partial<Deed>): void {
+    const { member, activity } = { ...chosen, ...part };
+    if (member && activity) onChoose({ member, activity });
+    else setChosen({ member, activity });
   }
 
   return (
     <Sheet title={t('race.log')} onClose={onClose}>
-      <Field label={t('race.who')} error={hasSkippedWho && !member ? t('race.whoFirst') : undefined}>
+      <Field label={t('race.who')} hint={chosen.activity && t('race.nowWho')}>
         <MemberTiles
           members={members}
           role="radio"
-          isChosen={(id) => id === memberId}
-          onChoose={setMemberId}
+          isChosen={(id) => id === chosen.member?.id}
+          onChoose={(id) => answer({ member: members.find((member) => member.id === id) })}
         />
       </Field>
       <Field label={t('race.what')}>
-        <ActivityList activities={competition.activities} onChoose={chooseActivity} />
+        {chosen.activity ? (
+          <Chip role="checkbox" isChosen label={chosen.activity.name} onPress={() => setChosen({})} />
+        ) : (
+          <ActivityList activities={competition.activities} onChoose={(activity) => answer({ activity })} />
+        )}
       </Field>
     </Sheet>
   );

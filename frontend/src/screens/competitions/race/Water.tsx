@@ -33,7 +33,7 @@ export function Water({ participant, mode }: { participant: Participant; mode: C
       <View style={styles.course}>
         <Animated.View style={[styles.swum, distance]}>
           <View style={styles.wake} />
-          <View testID={`duck-${member.id}`} style={styles.duck}>
+          <View style={styles.duck}>
             <Duck color={member.avatarColor} size={DUCK_SIZE} />
           </View>
         </Animated.View>
