@@ -1,6 +1,21 @@
-import { createApi } from '../../api/api';
-import { Failure } from '../../api/failure';
+import { createApi, type Api } from '../../api/api';
+import { codeOf, Failure } from '../../api/failure';
 import type { Client } from '../client';
+
+function isSignedOut(error: unknown): boolean {
+  return codeOf(error) === 'signed-out';
+}
+
+async function deleteAccount(api: Api): Promise<void> {
+  try {
+    await api({ method: 'DELETE', url: '/me' });
+  } catch (error) {
+    if (isSignedOut(error)) throw error;
+    // If only the answer was lost, the server no longer knows the account.
+    const isGone = await api({ method: 'GET', url: '/me' }).then(() => false, isSignedOut);
+    if (!isGone) throw error;
+  }
+}
 
 /** Deletes the member on the server, and all of theirs on this phone. Rejects without a connection. */
 export async function deleteMyData(client: Client): Promise<void> {
@@ -8,9 +23,8 @@ export async function deleteMyData(client: Client): Promise<void> {
   const { session } = store.getState();
   if (!session) throw new Failure('signed-out');
 
-  // The feed may hear of the deletion first. That ends the session and cuts off its calls, so this is not one of them.
-  const api = createApi(services.server, session.token);
-  await api({ method: 'DELETE', url: '/me' });
+  // Not through the session's connection: the feed may hear of the deletion first, which cuts off its calls.
+  await deleteAccount(createApi(services.server, session.token));
 
   await client.session.signOut();
   // A session that the feed ended has kept its unsent writes for the member's return.

@@ -7,3 +7,7 @@ const SPACES_AND_MARKS = /[\s_/.,'‘’-]/g;
 export function looseForm(text: string): string {
   return plainForm(text).toLowerCase().normalize('NFD').replace(ACCENTS, '').replace(SPACES_AND_MARKS, '');
 }
+
+export function isSameName(typed: string, name: string): boolean {
+  return typed.trim() !== '' && looseForm(typed) === looseForm(name);
+}

@@ -11,7 +11,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { useCheckedForm } from '../../components/forms/useCheckedForm';
 import { deleteMyData } from '../../features/family/delete-my-data';
-import { looseForm } from '../../features/family/loose-text';
+import { isSameName } from '../../features/family/loose-text';
 import { useMembers } from '../../hooks/useRecords';
 import { useClient } from '../../providers/client-context';
 import { useFamily, useMe } from '../../providers/membership-context';
@@ -25,7 +25,7 @@ export function DeleteMyDataScreen(): ReactNode {
   const { name } = useFamily();
   const parents = useMembers().filter((member) => member.role === 'parent');
   const isLastParent = me.role === 'parent' && parents.length === 1;
-  const isConfirmation = (typed: string): boolean => !isLastParent || looseForm(typed) === looseForm(name);
+  const isConfirmation = (typed: string): boolean => !isLastParent || isSameName(typed, name);
 
   const form = useCheckedForm({
     schema: z.object({ familyName: z.string().refine(isConfirmation, t('myData.wrongName', { name })) }),

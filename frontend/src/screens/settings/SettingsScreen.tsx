@@ -8,6 +8,7 @@ import { Section } from '../../components/design/Section';
 import { cityOfZone } from '../../features/family/zone-search';
 import type { ScreenProps } from '../../navigation/stack';
 import { useFamily, useMe } from '../../providers/membership-context';
+import { CalendarSyncRow } from '../calendar/CalendarSyncRow';
 import { NameAndLanguage } from '../family/NameAndLanguage';
 import { SignOutButton } from '../welcome/SignOutButton';
 import { NotificationSettings } from './NotificationSettings';
@@ -39,6 +40,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         </Section>
       )}
       <NotificationSettings />
+      <Section title={t('tabs.Calendar')}>
+        <Card hasRows>
+          <CalendarSyncRow />
+        </Card>
+      </Section>
       <Section title={t('settings.account')}>
         <Card hasRows>
           {me.hasEmail && (

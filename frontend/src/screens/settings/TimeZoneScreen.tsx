@@ -32,7 +32,7 @@ function ZoneCard({ zone, onChoose }: { zone: string; onChoose: (zone: string) =
     <Card hasRows accent={isCurrent ? 'purple' : undefined}>
       <Row
         title={cityOfZone(zone)}
-        detail={dotted(countryOfZone(zone), timeThere, isThisPhones && t('timeZone.thisPhone'))}
+        detail={dotted(countryOfZone(zone), timeThere, isThisPhones && !isCurrent && t('timeZone.thisPhone'))}
         trailing={isCurrent && <Pill icon="checkmark" tone="purple" label={t('timeZone.current')} />}
         onPress={isCurrent ? undefined : () => onChoose(zone)}
       />

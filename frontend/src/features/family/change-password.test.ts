@@ -1,0 +1,32 @@
+import { HOUR } from '@duckrow/domain/time/instants';
+import { makePhone } from '../../../../test/phone/fake-phone';
+import { bodyOf, familyOfTwo } from '../../../../test/server/people';
+import { signInWithCode } from '../session/enter';
+import { changePassword } from './change-password';
+
+async function signedInByCode() {
+  const { server, parent, child } = await familyOfTwo();
+  const { code } = await bodyOf(parent.post(`/members/${child.id}/sign-in-code`));
+  const phone = makePhone(server);
+  await phone.client.open();
+  await signInWithCode(phone.client, code);
+  return { server, phone };
+}
+
+test('a new password without the old one is offered only once', async () => {
+  const { phone } = await signedInByCode();
+
+  await changePassword(phone.client, { newPassword: 'a new secret' });
+
+  expect(phone.state().mayResetPassword).toBe(false);
+});
+
+test('the old password is asked for again once the server wants it', async () => {
+  const { server, phone } = await signedInByCode();
+  await server.runFor(2 * HOUR);
+
+  const change = changePassword(phone.client, { newPassword: 'a new secret' });
+
+  await expect(change).rejects.toMatchObject({ code: 'wrong-password' });
+  expect(phone.state().mayResetPassword).toBe(false);
+});
