@@ -68,7 +68,7 @@ export function KindFields({ control, recorder, savedAudioPath }: Props): ReactN
           <Field
             label={t('voice.message')}
             hint={t('voice.limit', { count: MAX_CLIP_SECONDS })}
-            error={clip.fieldState.error?.message}
+            error={isRecording ? undefined : clip.fieldState.error?.message}
           >
             <ClipControls audioPath={audioPath} recorder={recorder} />
           </Field>

@@ -64,7 +64,7 @@ export function TimetableEditorScreen({ route }: ScreenProps<'TimetableEditor'>)
 
   return (
     <Screen
-      title={dotted(child.displayName, formats.weekday(weekday))}
+      title={dotted(formats.weekday(weekday), child.displayName)}
       footer={<SubmitButton form={editor} label={t('timetable.save')} />}
     >
       <Card>

@@ -3,10 +3,16 @@ import { ringsSameMorning } from '@duckrow/domain/timetable';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../providers/FormatsProvider';
 
-/** Says when a bag reminder rings: the evening before, or that morning. */
+const EVENING = '17:00';
+
+function partOfDay(remindAt: TimeOfDay): 'sameMorning' | 'afternoonBefore' | 'eveningBefore' {
+  if (ringsSameMorning(remindAt)) return 'sameMorning';
+  return remindAt < EVENING ? 'afternoonBefore' : 'eveningBefore';
+}
+
+/** Says when a bag reminder rings: the day before, or that morning. */
 export function useBagTimeLabel(remindAt: TimeOfDay): string {
   const { t } = useTranslation();
   const formats = useFormats();
-  const when = ringsSameMorning(remindAt) ? 'sameMorning' : 'dayBefore';
-  return t(`timetable.when.${when}`, { time: formats.time(remindAt) });
+  return t(`timetable.when.${partOfDay(remindAt)}`, { time: formats.time(remindAt) });
 }
