@@ -20,7 +20,7 @@ function LargeCode({ code }: { code: string }): ReactNode {
     <View accessible role="img" aria-label={Array.from(code).join(', ')} style={styles.well}>
       <LanguageContext value="en">
         <Text
-          variant="title"
+          variant="label"
           color={tones.rose.ink}
           isCentred
           numberOfLines={1}
@@ -72,7 +72,6 @@ export function CodeCard({ code, expiresAt, help, isInvite = false, renewal }: P
 
 const styles = StyleSheet.create({
   well: {
-    direction: 'ltr',
     paddingVertical: space.lg,
     paddingHorizontal: space.xs,
     borderRadius: radius.field,
@@ -80,5 +79,6 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: tones.rose.solid,
   },
-  code: { letterSpacing: 4 },
+  // Not the heading face, whose Q can be taken for an a.
+  code: { fontSize: 28, lineHeight: 38, letterSpacing: 3 },
 });
