@@ -25,6 +25,17 @@ export function memoryStorage(entries = {}) {
   return storage;
 }
 
+/** Until the returned function is called, rows with this in their key can be neither written nor removed. */
+export function failWritesTo(storage, keyPart) {
+  const { setItem, removeItem } = storage;
+  const failing = (write) => async (key, value) => {
+    if (key.includes(keyPart)) throw new Error('The disk is full');
+    await write(key, value);
+  };
+  Object.assign(storage, { setItem: failing(setItem), removeItem: failing(removeItem) });
+  return () => Object.assign(storage, { setItem, removeItem });
+}
+
 /** The kept files, beside the temporary folder that the camera and the recorder write to. */
 export function memoryFiles() {
   const kept = new Map();

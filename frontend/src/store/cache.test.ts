@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parentsPhone, queueTask, reconnect } from '../../../test/factories/queued-writes';
 import { addTask, childWithTask } from '../../../test/factories/tasks';
-import { memoryStorage } from '../../../test/phone/memory-disk';
+import { failWritesTo, memoryStorage } from '../../../test/phone/memory-disk';
 import { bodyOf } from '../../../test/server/people';
 import { Cache } from './cache';
 
@@ -12,14 +12,6 @@ async function cacheHolding(...books) {
   const cache = new Cache(storage);
   await cache.save(withBooks(...books), 'first');
   return { storage, cache };
-}
-
-/** Until the returned function is called, rows whose key has this part cannot be written. */
-function failWritesTo(storage, keyPart) {
-  const { setItem } = storage;
-  storage.setItem = (key, value) =>
-    key.includes(keyPart) ? Promise.reject(new Error('The disk is full')) : setItem(key, value);
-  return () => (storage.setItem = setItem);
 }
 
 test('what was saved is read back with its cursor', async () => {

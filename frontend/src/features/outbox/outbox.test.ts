@@ -14,6 +14,11 @@ import {
 import { addTask, childWithTask } from '../../../../test/factories/tasks';
 import { bodyOf } from '../../../../test/server/people';
 
+async function sweepDaysLater(server) {
+  await server.runFor(2 * DAY);
+  await runSweeps(server.runtime);
+}
+
 test('a photo taken offline still uploads after the app is killed and the cache folder emptied', async () => {
   const { phone, parent, task } = await offline(childsPhone(childWithTask));
   const proof = await queueProof(phone, task);
@@ -94,12 +99,22 @@ test('an upload that the server has swept goes again', async () => {
   phone.network.once('POST /submissions', async () => (phone.network.isOffline = true));
   await queueProof(phone, task);
   await phone.client.catchUp();
-  await server.runFor(2 * DAY);
-  await runSweeps(server.runtime);
+  await sweepDaysLater(server);
 
   await reconnect(phone);
 
   expect(timesSent(phone, 'POST /media')).toBe(2);
+  expect(await parent.list('/submissions')).toHaveLength(1);
+});
+
+test('an upload goes again if it was swept while the app slept in the middle of sending', async () => {
+  const { phone, server, parent, task } = await childsPhone(childWithTask);
+  phone.network.once('POST /submissions', (send) => sweepDaysLater(server).then(send));
+
+  await queueProof(phone, task);
+  await phone.client.catchUp();
+  await phone.client.catchUp();
+
   expect(await parent.list('/submissions')).toHaveLength(1);
 });
 

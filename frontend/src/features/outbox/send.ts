@@ -61,7 +61,9 @@ export async function sendWrite(sending: Sending, write: QueuedWrite): Promise<v
     await (attachment ? sendWithFile(sending, write, attachment) : sendRequest(sending, write));
     await sending.outbox.advance(write, { state: 'sent' });
   } catch (error) {
-    if (!isRefusal(error)) throw error;
+    // An app that is suspended just after an upload can find even that one swept.
+    const isSwept = attachment && codeOf(error) === 'media-missing';
+    if (isSwept || !isRefusal(error)) throw error;
     await sending.outbox.advance(write, { state: 'refused', reason: codeOf(error) });
   }
 }

@@ -1,6 +1,7 @@
 import { newcomer } from '../../../../test/factories/accounts';
 import { childsPhone, signInAs } from '../../../../test/factories/queued-writes';
-import { phoneOf } from '../../../../test/phone/fake-phone';
+import { makePhone, phoneOf } from '../../../../test/phone/fake-phone';
+import { failWritesTo } from '../../../../test/phone/memory-disk';
 import { familyOfFour, profile } from '../../../../test/server/people';
 import { createFamily } from './enter';
 
@@ -39,4 +40,15 @@ test('a sign-in that breaks off does not open as the member whose token was lost
   await phone.restart();
 
   expect(phone.state().session).toBeNull();
+});
+
+test('a sign-in still syncs when the language choice cannot be stored', async () => {
+  const { server, child } = await familyOfFour();
+  const phone = makePhone(server);
+  await phone.client.open();
+  failWritesTo(phone.services.storage, 'language-choice');
+
+  await signInAs(phone, child);
+
+  expect(phone.shown('members')).toHaveLength(4);
 });

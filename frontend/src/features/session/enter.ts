@@ -11,7 +11,7 @@ async function beginSession(client: Client, token: string): Promise<void> {
     token,
   )<MembershipOrNone>({ method: 'GET', url: '/me' });
   await client.session.begin({ token, memberId: member?.id ?? null });
-  if (member) await carryLanguageChoice(client, member);
+  if (member) await carryLanguageChoice(client, member).catch(client.services.crashReports.record);
   await client.catchUp();
 }
 

@@ -8,6 +8,7 @@ import {
 } from '../../../../test/factories/queued-writes';
 import { addReminder } from '../../../../test/factories/planner';
 import { childWithTask } from '../../../../test/factories/tasks';
+import { failWritesTo } from '../../../../test/phone/memory-disk';
 import { bodyOf, callerWith, familyOfFour } from '../../../../test/server/people';
 
 const miasPhone = () => childsPhone(() => childWithTask(familyOfFour));
@@ -85,11 +86,11 @@ describe('signing out', () => {
     const { phone, parent, child } = await miasPhone();
     await bodyOf(addReminder(parent, child));
     await phone.client.catchUp();
-    const clear = jest.spyOn(phone.services.notifications, 'clear');
+    expect(await phone.services.notifications.listScheduled()).not.toEqual([]);
 
     await phone.client.session.signOut();
 
-    expect(clear).toHaveBeenCalled();
+    expect(await phone.services.notifications.listScheduled()).toEqual([]);
   });
 
   test('offline, ends the session on the server once the connection is back', async () => {
@@ -120,12 +121,9 @@ describe('signing out', () => {
 
   test('keeps the unsent writes if it fails', async () => {
     const { phone } = await withPhotoWaiting();
-    const { storage } = phone.services;
-    const { removeItem } = storage;
-    storage.removeItem = (key) =>
-      key === 'v1/session' ? Promise.reject(new Error('Failed')) : removeItem(key);
+    failWritesTo(phone.services.storage, 'session');
 
-    await expect(phone.client.session.signOut()).rejects.toThrow('Failed');
+    await expect(phone.client.session.signOut()).rejects.toThrow('The disk is full');
 
     expect(phone.state().outbox).toHaveLength(1);
   });
