@@ -1,5 +1,5 @@
 import type { Reminder } from '@duckrow/domain/reminders';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/design/Avatar';
 import { Card } from '../../components/design/Card';
@@ -11,6 +11,7 @@ import { GoneScreen } from '../../components/feedback/GoneScreen';
 import { ZoneNotice } from '../../components/feedback/ZoneNotice';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/stack';
+import { useServices } from '../../providers/client-context';
 import { useIsParent } from '../../providers/membership-context';
 import { PlayButton } from './PlayButton';
 import { ReminderStatus } from './ReminderStatus';
@@ -49,18 +50,21 @@ function ReminderDetails({ reminder }: { reminder: Reminder }): ReactNode {
 export function ReminderScreen({ route, navigation }: ScreenProps<'Reminder'>): ReactNode {
   const { id, playsAtOnce } = route.params;
   const { t } = useTranslation();
+  const { push } = useServices();
   const isParent = useIsParent();
   const reminder = useRecord('reminders', id);
   const player = useClipPlayer(reminder?.audioPath);
   const hasClip = Boolean(reminder?.audioPath);
-  const { play } = player;
+  const play = useEffectEvent(player.play);
 
-  // The parameter is used up, so that the next tapped notification plays even if this screen is still open.
   useEffect(() => {
-    if (!playsAtOnce || !hasClip) return;
-    navigation.setParams({ playsAtOnce: false });
+    if (!playsAtOnce || !hasClip) return undefined;
     play();
-  }, [playsAtOnce, hasClip, navigation, play]);
+    // This screen may still be open when the same reminder is tapped on another day.
+    return push.onOpen((link) => {
+      if (link.id === id) play();
+    });
+  }, [playsAtOnce, hasClip, push, id]);
 
   if (!reminder) return <GoneScreen title={t('reminders.reminder')} />;
 

@@ -1,5 +1,5 @@
 import { SCHOOL_WEEKDAYS } from '@duckrow/domain/timetable';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChildFilter } from '../../components/design/ChildFilter';
 import { Screen } from '../../components/design/Screen';
@@ -20,7 +20,8 @@ export function TimetableScreen({ route, navigation }: ScreenProps<'Timetable'>)
   const children = useChildren();
   const hasPeriods = useRecords('termPeriods').length > 0;
   const linkedDay = useRecord('timetableDays', route.params?.dayId);
-  const chosenId = route.params?.childId ?? linkedDay?.childId;
+  const [pickedId, setPickedId] = useState(route.params?.childId ?? null);
+  const chosenId = pickedId ?? linkedDay?.childId;
   const child = isParent ? (children.find(({ id }) => id === chosenId) ?? children[0]) : me;
   const days = useRecords('timetableDays').filter(({ childId }) => childId === child?.id);
 
@@ -42,13 +43,7 @@ export function TimetableScreen({ route, navigation }: ScreenProps<'Timetable'>)
 
   return (
     <Screen title={t('timetable.title')}>
-      {isParent && (
-        <ChildFilter
-          childId={child.id}
-          offersAll={false}
-          onChange={(childId) => navigation.setParams({ childId: childId ?? undefined })}
-        />
-      )}
+      {isParent && <ChildFilter childId={child.id} offersAll={false} onChange={setPickedId} />}
       {SCHOOL_WEEKDAYS.map((weekday) => {
         const day = days.find((each) => each.weekday === weekday);
         const edit = (): void =>
