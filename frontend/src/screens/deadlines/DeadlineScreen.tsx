@@ -6,9 +6,9 @@ import { Screen } from '../../components/design/Screen';
 import { EditOrDeleteMenu } from '../../components/feedback/EditOrDeleteMenu';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
 import { Notice } from '../../components/feedback/Notice';
+import { ZoneNotice } from '../../components/feedback/ZoneNotice';
 import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useRecords';
-import { useOtherZoneName } from '../../hooks/useTime';
 import type { ScreenProps } from '../../navigation/stack';
 import { useClient } from '../../providers/client-context';
 import { useMe } from '../../providers/membership-context';
@@ -30,7 +30,6 @@ export function DeadlineScreen({ route, navigation }: ScreenProps<'Deadline'>): 
   const { id } = route.params;
   const { t } = useTranslation();
   const me = useMe();
-  const zone = useOtherZoneName();
   const deadline = useRecord('deadlines', id);
   if (!deadline) return <GoneScreen title={t('deadlines.either')} />;
 
@@ -50,7 +49,7 @@ export function DeadlineScreen({ route, navigation }: ScreenProps<'Deadline'>): 
     >
       <DeadlineCard deadline={deadline} />
       <RingingNotice deadline={deadline} />
-      {zone !== null && <Notice tone="plain" icon="globe" message={t('time.inZone', { zone })} />}
+      <ZoneNotice />
       {!mayChange && <Notice tone="plain" icon="person" message={t('deadlines.setByParent')} />}
     </Screen>
   );
