@@ -2,11 +2,9 @@ import { cleanUp } from '../clean-up';
 import { prepareFamily, simulate } from './simulate';
 
 // SIMULATION_SEEDS=1000 plays more. SIMULATION_FIRST_SEED=412 SIMULATION_SEEDS=1 replays one that failed.
-const { SIMULATION_SEEDS = 20, SIMULATION_FIRST_SEED = 1 } = process.env;
-const seeds = Array.from(
-  { length: Number(SIMULATION_SEEDS) },
-  (_, index) => Number(SIMULATION_FIRST_SEED) + index,
-);
+const seedCount = Number(process.env.SIMULATION_SEEDS ?? 20);
+const firstSeed = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
+const seeds = Array.from({ length: seedCount }, (_, index) => firstSeed + index);
 
 let family;
 

@@ -1,3 +1,4 @@
+import { addReminder } from '../../../../test/factories/planner';
 import {
   childsPhone,
   offline,
@@ -6,7 +7,6 @@ import {
   signInAs,
   timesSent,
 } from '../../../../test/factories/queued-writes';
-import { addReminder } from '../../../../test/factories/planner';
 import { childWithTask } from '../../../../test/factories/tasks';
 import { failWritesTo } from '../../../../test/phone/memory-disk';
 import { bodyOf, callerWith, familyOfFour } from '../../../../test/server/people';
