@@ -6,8 +6,10 @@ import { registerRootComponent } from 'expo';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDirection, DirectionRoot } from './browser-direction';
 import { openBrowserFiles } from './browser-files';
+import { recordInBrowser } from './browser-recorder';
 import { browserStorage, browserTokenStorage } from './browser-storage';
 import { browserSystem } from './browser-system';
+import { addPhoneStyles } from './phone-styles';
 import { previewOptions } from './preview-options';
 import { previewPhone, startDelivering } from './preview-phone';
 
@@ -18,9 +20,10 @@ async function isAllowed(permission: string): Promise<boolean> {
 async function start(): Promise<void> {
   const services: Services = {
     ...previewPhone,
-    // These two libraries work in a browser, so the phone's own code drives them.
+    // Playing sound and choosing photos work in a browser, so the phone's own code does those.
     audio: {
       ...audio,
+      record: recordInBrowser,
       requestMicrophone: async () => (await isAllowed('microphone')) && audio.requestMicrophone(),
     },
     camera: { ...camera, requestPermission: () => isAllowed('camera') },
@@ -34,6 +37,7 @@ async function start(): Promise<void> {
   };
 
   Object.assign(window, { phone: previewPhone });
+  addPhoneStyles();
   startDelivering();
   registerRootComponent(() => (
     <DirectionRoot>

@@ -12,7 +12,7 @@ export interface Swimmer {
 }
 
 const WAVE_LENGTH = 130;
-const DUCK_GAP = 6;
+const SPACING = 1.12;
 const ROOM_FOR_REEDS = 60;
 
 function wave(width: number, top: number, shift: number, bottom: number): string {
@@ -21,7 +21,12 @@ function wave(width: number, top: number, shift: number, bottom: number): string
 }
 
 function lengthOfRow(ducks: Swimmer[]): number {
-  return ducks.reduce((length, duck) => length + duck.size + DUCK_GAP, 0);
+  return ducks.reduce((length, duck) => length + duck.size * SPACING, 0);
+}
+
+function shrinkToFit(ducks: Swimmer[], room: number): Swimmer[] {
+  const scale = Math.min(1, room / lengthOfRow(ducks));
+  return ducks.map((duck) => ({ ...duck, size: duck.size * scale }));
 }
 
 function Reeds({ x, y }: { x: number; y: number }): ReactNode {
@@ -45,7 +50,7 @@ export function Pond({ ducks, height = 84 }: { ducks: Swimmer[]; height?: number
   const { width } = useWindowDimensions();
   const isMirrored = useDirection() === 'rtl';
   const room = width - ROOM_FOR_REEDS;
-  const fitting = ducks.filter((_, index) => lengthOfRow(ducks.slice(index)) <= room);
+  const fitting = shrinkToFit(ducks, room);
   const rowStart = (room - lengthOfRow(fitting)) / 2;
   const shore = height - 42;
 

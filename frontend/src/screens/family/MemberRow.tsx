@@ -15,7 +15,7 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
   const roleLine = useRoleLine(member);
   const isWaiting = useIsWaiting(member.id);
   const points = member.points > 0 && (
-    <Pill icon="star" tone="gold" label={t('family.pointCount', { count: member.points })} />
+    <Pill icon="star" tone="gold" label={t('points.count', { count: member.points })} />
   );
   return (
     <Row

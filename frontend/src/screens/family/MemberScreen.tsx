@@ -28,7 +28,7 @@ export function MemberScreen({ route, navigation }: ScreenProps<'Member'>): Reac
       <Card hasRows>
         <Row
           title={t('member.points')}
-          detail={t('family.pointCount', { count: member.points })}
+          detail={t('points.count', { count: member.points })}
           leading={<IconWell icon="star" tone="gold" />}
           onPress={() => navigation.navigate('Points', { memberId: member.id })}
         />

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
+import { ZoneNotice } from '../../components/feedback/ZoneNotice';
 import { useAppState } from '../../hooks/useAppState';
-import { useOtherZoneName } from '../../hooks/useTime';
 import { useServices } from '../../providers/client-context';
 
 /** Whatever is not as usual on this phone: unsent writes, no connection, no notifications, another time zone. */
@@ -11,7 +11,6 @@ export function HomeNotices(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { system } = useServices();
-  const zone = useOtherZoneName();
   const trouble = useAppState((state) => state.notificationTrouble);
   const isOffline = useAppState((state) => state.isOffline);
   const mayResetPassword = useAppState((state) => state.mayResetPassword);
@@ -58,7 +57,7 @@ export function HomeNotices(): ReactNode {
           action={{ label: t('home.newPassword'), onPress: () => navigation.navigate('Password') }}
         />
       )}
-      {zone && <Notice icon="globe" message={t('time.inZone', { zone })} />}
+      <ZoneNotice />
     </>
   );
 }

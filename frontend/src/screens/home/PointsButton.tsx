@@ -16,7 +16,7 @@ export function PointsButton({ member }: { member: Member }): ReactNode {
   const navigation = useNavigation();
   return (
     <Touchable
-      aria-label={t('home.points', { count: member.points })}
+      aria-label={t('points.count', { count: member.points })}
       onPress={() => navigation.navigate('Points', { memberId: member.id })}
       style={styles.badge}
     >

@@ -10,12 +10,12 @@ import { Screen } from '../../../components/design/Screen';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { FailureNotice } from '../../../components/feedback/FailureNotice';
 import { Spinner } from '../../../components/feedback/Spinner';
+import { ZoneNotice } from '../../../components/feedback/ZoneNotice';
 import { buildBoard } from '../../../features/jobs/board';
 import { useChildren } from '../../../hooks/useRecords';
 import { useNow } from '../../../hooks/useTime';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useIsParent, useMe } from '../../../providers/membership-context';
-import { ZoneNote } from '../ZoneNote';
 import { useRota } from '../useRota';
 import { useWeeksOf } from '../useWeeksOf';
 import { DayGroup } from './DayGroup';
@@ -78,7 +78,7 @@ export function JobsScreen({ route, navigation }: ScreenProps<'Jobs'>): ReactNod
       below={
         <>
           <OtherWeeks board={board} />
-          <ZoneNote />
+          <ZoneNotice />
         </>
       }
       footer={footer}

@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/design/IconButton';
 import { Inline } from '../../../components/design/Inline';
 import { Text } from '../../../components/design/Text';
-import { Touchable } from '../../../components/design/Touchable';
-import { colors, tones } from '../../../theme/colors';
-import { radius, space, TOUCH_TARGET } from '../../../theme/layout';
+import { ChoiceTile } from '../../../components/forms/ChoiceTile';
+import { space } from '../../../theme/layout';
 
 const COMMON_HOURS = [3, 12, 24, 48, MAX_WARN_HOURS];
 
@@ -43,18 +42,14 @@ export function WarningStepper({ hours, onChange }: Props): ReactNode {
       </Inline>
       <Inline style={styles.tiles}>
         {COMMON_HOURS.map((common) => (
-          <Touchable
+          <ChoiceTile
             key={common}
             role="radio"
-            aria-label={t('jobs.editor.hours', { count: common })}
-            aria-checked={common === hours}
+            label={t('jobs.editor.hours', { count: common })}
+            shortLabel={t('jobs.editor.shortHours', { hours: common })}
+            isChosen={common === hours}
             onPress={() => onChange(common)}
-            style={[styles.tile, common === hours && styles.chosen]}
-          >
-            <Text variant="label" color={common === hours ? colors.onSolid : colors.text}>
-              {t('jobs.editor.shortHours', { hours: common })}
-            </Text>
-          </Touchable>
+          />
         ))}
       </Inline>
     </>
@@ -67,15 +62,4 @@ const styles = StyleSheet.create({
   // Wide enough that the buttons stay under the thumb as the number grows.
   hours: { minWidth: 88, flexShrink: 1 },
   tiles: { gap: space.xs },
-  tile: {
-    flexGrow: 1,
-    minWidth: 46,
-    minHeight: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.xs,
-    borderRadius: radius.field,
-    backgroundColor: colors.track,
-  },
-  chosen: { backgroundColor: tones.purple.solid },
 });

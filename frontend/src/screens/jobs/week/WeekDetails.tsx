@@ -7,11 +7,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/design/Screen';
 import { EditOrDeleteMenu } from '../../../components/feedback/EditOrDeleteMenu';
+import { ZoneNotice } from '../../../components/feedback/ZoneNotice';
 import { useNow } from '../../../hooks/useTime';
 import { useIsParent } from '../../../providers/membership-context';
 import { DoneMeans } from '../../proof/DoneMeans';
 import { ProofButtons } from '../../proof/ProofButtons';
-import { ZoneNote } from '../ZoneNote';
 import { RecentWeeks } from './RecentWeeks';
 import { TimeOffCard } from './TimeOffCard';
 import { WeekCard } from './WeekCard';
@@ -50,7 +50,7 @@ export function WeekDetails({ rota, job, week, onOpenWeek }: Props): ReactNode {
       footer={isOpenForProof && <ProofButtons item={week} />}
     >
       <WeekCard rota={rota} job={job} week={week} />
-      <ZoneNote />
+      <ZoneNotice />
       <PauseNotice jobId={week.jobId} />
       <WeekNotice week={week} isOpenForProof={isOpenForProof} />
       <DoneMeans text={week.doneMeans} />
