@@ -1,9 +1,9 @@
-import compression from 'compression';
 import express, { type Express } from 'express';
+import { MemoryStore } from 'express-rate-limit';
 import helmet from 'helmet';
 import { MissingError } from './errors';
 import { answerWithError } from './middleware/errors';
-import { rateLimits } from './middleware/rate-limits';
+import { limitSignUps } from './middleware/rate-limits';
 import { logRequest } from './middleware/request-log';
 import { ROUTERS } from './modules/routers';
 import type { Runtime } from './runtime';
@@ -17,12 +17,13 @@ declare module 'express-serve-static-core' {
 export function createApp(runtime: Runtime): Express {
   const app = express();
   app.locals.runtime = runtime;
+  app.locals.hourlyCounts = new MemoryStore();
   app.set('trust proxy', runtime.settings.TRUST_PROXY ?? false);
   // Phones follow the change feed, so nothing would ever send an ETag back.
   app.set('etag', false);
 
-  app.use(logRequest, helmet(), compression(), express.json({ limit: '100kb' }));
-  app.use(rateLimits(runtime.settings));
+  app.use(logRequest, helmet(), express.json({ limit: '100kb' }));
+  app.use('/auth/signup', limitSignUps(runtime.settings, app.locals.hourlyCounts));
   for (const [prefix, router] of Object.entries(ROUTERS)) app.use(prefix, router);
   app.use(() => {
     throw new MissingError();

@@ -2,6 +2,7 @@ import type { Family } from '@duckrow/domain/families';
 import type { Member } from '@duckrow/domain/members';
 import type { Instant } from '@duckrow/domain/time/instants';
 import type { Db } from './db/connection';
+import { prepared } from './db/statements';
 import type { Session } from './modules/sessions/sessions.table';
 import type { Runtime } from './runtime';
 
@@ -32,6 +33,11 @@ export interface FamilyContext extends FamilyScope {
   member: Member;
 }
 
+/** Whether the write lock is taken at the start, or only if there is a write. */
+type Lock = 'immediate' | 'deferred';
+
+const transactionOf = prepared((db) => db.$client.transaction((work: () => unknown) => work()));
+
 /** The write is committed, and must be answered as done whatever becomes of its effects. */
 function runEffect(runtime: Runtime, effect: Effect): void {
   try {
@@ -42,14 +48,19 @@ function runEffect(runtime: Runtime, effect: Effect): void {
 }
 
 /** Runs work in one transaction, and then the effects that it asked for. */
-export function transact<Result>(runtime: Runtime, work: (context: Context) => Result): Result {
+export function transact<Result>(
+  runtime: Runtime,
+  work: (context: Context) => Result,
+  lock: Lock = 'immediate',
+): Result {
   const effects: Effect[] = [];
   const context: Context = {
     db: runtime.db,
     now: runtime.clock.now(),
     afterCommit: (effect) => effects.push(effect),
   };
-  const result = runtime.db.$client.transaction(work).immediate(context);
+  let result!: Result;
+  transactionOf(runtime.db)[lock](() => (result = work(context)));
   for (const effect of effects) runEffect(runtime, effect);
   return result;
 }

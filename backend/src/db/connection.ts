@@ -13,6 +13,8 @@ export function openDatabase(file: string): Db {
   sqlite.pragma('synchronous = FULL');
   // Deleted text is overwritten rather than left in the file's free pages.
   sqlite.pragma('secure_delete = ON');
+  // A long transaction would otherwise copy each page that it changes to a temporary file.
+  sqlite.pragma('temp_store = MEMORY');
   const db = drizzle(sqlite);
 
   // With foreign keys on, a migration that rebuilds a table would cascade-delete its child rows.

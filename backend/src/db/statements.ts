@@ -37,15 +37,19 @@ export function selectOneBy<Table extends SQLiteTable>(
   return (db, value) => selectAll(db, value)[0];
 }
 
-/** A prepared write of a whole row, which replaces the row of the same id. */
+/**
+ * A prepared write of a whole row, which replaces the row of the same id. SQLite rewrites the indexes of every
+ * column that is set, so the id, the family and any `fixed` columns keep what they were first given.
+ */
 export function upsertInto<Table extends SQLiteTable & { id: SQLiteColumn }>(
   table: Table,
+  fixed: SQLiteColumn[] = [],
 ): (db: Db, row: Table['$inferSelect']) => void {
   const columns = Object.entries(getTableColumns(table));
   const values = Object.fromEntries(columns.map(([key]) => [key, sql.placeholder(key)]));
   const set = Object.fromEntries(
     columns
-      .filter(([key]) => key !== 'id')
+      .filter(([key, column]) => key !== 'id' && key !== 'familyId' && !fixed.includes(column))
       .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
   );
   const statement = prepared((db) =>
@@ -53,5 +57,18 @@ export function upsertInto<Table extends SQLiteTable & { id: SQLiteColumn }>(
   );
   return (db, row) => {
     statement(db).run(row);
+  };
+}
+
+/** A prepared deletion of one row. */
+export function deleteFrom(table: SQLiteTable & { id: SQLiteColumn }): (db: Db, id: string) => void {
+  const statement = prepared((db) =>
+    db
+      .delete(table)
+      .where(eq(table.id, sql.placeholder('id')))
+      .prepare(),
+  );
+  return (db, id) => {
+    statement(db).run({ id });
   };
 }

@@ -11,6 +11,10 @@ export function callerOf(request: Request): Caller {
   return identifyCaller(db, token, clock.now());
 }
 
+function isRead(request: Request): boolean {
+  return request.method === 'GET';
+}
+
 /** What time alone changes, such as a new week, happens first and stays even if the request is refused. */
 function catchUpWithTime(request: Request, { session, family, settleAt }: Caller): void {
   const { runtime } = request.app.locals;
@@ -20,17 +24,19 @@ function catchUpWithTime(request: Request, { session, family, settleAt }: Caller
     if (family && settleAt && settleAt <= now) settleFamily(runtime, family);
   } catch (error) {
     // On a full disk a read shows what is stored. A write must not be judged by a week that is over.
-    if (!isFullDisk(error) || request.method !== 'GET') throw error;
+    if (!isFullDisk(error) || !isRead(request)) throw error;
   }
 }
 
 /** Runs work for whoever is signed in, in one transaction. */
 export function asAccount<Result>(request: Request, work: (context: AccountContext) => Result): Result {
+  const { runtime } = request.app.locals;
   const caller = callerOf(request);
   catchUpWithTime(request, caller);
 
   const { session, member, family } = caller;
-  return transact(request.app.locals.runtime, (context) => work({ ...context, session, member, family }));
+  const lock = isRead(request) ? 'deferred' : 'immediate';
+  return transact(runtime, (context) => work({ ...context, session, member, family }), lock);
 }
 
 /** Runs work for a member of a family, in one transaction. */

@@ -45,7 +45,7 @@ function judgeWithin(counts: MemoryStore, allowances: Allowance[]): Judge {
 export function passwordJudge(request: Request, account: string): Judge {
   const limit = request.app.locals.runtime.settings.WRONG_PASSWORDS_PER_HOUR;
   const address = addressOf(request);
-  return judgeWithin(request.hourlyCounts, [
+  return judgeWithin(request.app.locals.hourlyCounts, [
     { key: `passwords from ${address} for ${account}`, limit },
     { key: `passwords from ${address}`, limit: limit * ALLOWANCES_BEFORE_CLOSING },
     { key: `passwords for ${account}`, limit: limit * ALLOWANCES_BEFORE_CLOSING },
@@ -57,5 +57,5 @@ export function codeJudge(request: Request, accountId?: string): Judge {
   const limit = request.app.locals.runtime.settings.WRONG_CODES_PER_HOUR;
   const allowances = [{ key: `codes from ${addressOf(request)}`, limit }];
   if (accountId) allowances.push({ key: `codes by ${accountId}`, limit });
-  return judgeWithin(request.hourlyCounts, allowances);
+  return judgeWithin(request.app.locals.hourlyCounts, allowances);
 }

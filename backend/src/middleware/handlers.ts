@@ -5,16 +5,11 @@ import { z } from 'zod';
 import type { AccountContext, FamilyContext } from '../context';
 import { findEarlierCreate, isRepeatedEdit } from '../modules/sync/sync.repeats';
 import type { RecordSource } from '../modules/sync/sync.source';
+import { answer, answerCompressed } from './answers';
 import { asAccount, asMember } from './caller';
 
 const withId = z.object({ id: idField });
 const optionalKey = idField.optional();
-
-function answer(response: Response, result: unknown, status = 200): void {
-  response.setHeader('Cache-Control', 'no-store');
-  if (result === undefined) response.status(204).end();
-  else response.status(status).json(result);
-}
 
 /** The `:id` of a route. */
 export function idOf(request: Request): string {
@@ -44,7 +39,8 @@ export function memberRoute(
       const key = optionalKey.parse(request.headers['idempotency-key']);
       return key && isRepeatedEdit(context, key) ? undefined : work(context, request);
     });
-    answer(response, result, status);
+    if (Array.isArray(result)) answerCompressed(response, result);
+    else answer(response, result, status);
   };
 }
 

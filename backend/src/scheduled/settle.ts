@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Family } from '@duckrow/domain/families';
-import { transact } from '../context';
+import { transact, type FamilyScope } from '../context';
 import { clearAlarm, listDueFamilyIds } from '../modules/alarms/alarms.repository';
 import { finishDueCompetitions } from '../modules/competitions/competitions.finish';
 import { findFamily } from '../modules/families/families.repository';
@@ -13,15 +13,16 @@ import type { Runtime } from '../runtime';
  * Brings a family up to the present, however long the server was down. Each step is safe to repeat, and
  * calls `settleNoLaterThan` for the next instant at which it has work.
  */
+export function settle(scope: FamilyScope): void {
+  clearAlarm(scope);
+  openJobWeeks(scope);
+  pushUnscheduledWarnings(scope);
+  finishDueCompetitions(scope);
+  nudgeAboutWaitingPhotos(scope);
+}
+
 export function settleFamily(runtime: Runtime, family: Family): void {
-  transact(runtime, (context) => {
-    const scope = { ...context, family };
-    clearAlarm(scope);
-    openJobWeeks(scope);
-    pushUnscheduledWarnings(scope);
-    finishDueCompetitions(scope);
-    nudgeAboutWaitingPhotos(scope);
-  });
+  transact(runtime, (context) => settle({ ...context, family }));
 }
 
 export async function settleDueFamilies(runtime: Runtime): Promise<void> {

@@ -1,7 +1,6 @@
 import type { Achievement } from '@duckrow/domain/achievements';
-import { eq } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
-import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import { isInAudience, type RecordSource } from '../sync/sync.source';
 import { achievements } from './achievements.table';
@@ -11,6 +10,7 @@ export const listAchievementsOfChild = selectAllBy(achievements, achievements.ch
 export const listAchievementsCreatedBy = selectAllBy(achievements, achievements.createdBy);
 const selectByFamily = selectAllBy(achievements, achievements.familyId);
 const upsertAchievement = upsertInto(achievements);
+const deleteById = deleteFrom(achievements);
 
 export const achievementSource: RecordSource<Achievement> = {
   collection: 'achievements',
@@ -28,6 +28,6 @@ export function saveAchievement(scope: FamilyScope, achievement: Achievement): A
 }
 
 export function deleteAchievementRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(achievements).where(eq(achievements.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'achievements', id);
 }

@@ -1,7 +1,6 @@
 import type { Book } from '@duckrow/domain/books';
-import { eq } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
-import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { books } from './books.table';
@@ -10,6 +9,7 @@ export const listBooksOfChild = selectAllBy(books, books.childId);
 export const listBooksCreatedBy = selectAllBy(books, books.createdBy);
 const selectByFamily = selectAllBy(books, books.familyId);
 const upsertBook = upsertInto(books);
+const deleteById = deleteFrom(books);
 
 export const bookSource: RecordSource<Book> = {
   collection: 'books',
@@ -25,6 +25,6 @@ export function saveBook(scope: FamilyScope, book: Book): Book {
 }
 
 export function deleteBookRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(books).where(eq(books.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'books', id);
 }

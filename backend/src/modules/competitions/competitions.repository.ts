@@ -2,13 +2,14 @@ import type { Competition } from '@duckrow/domain/competitions/competitions';
 import { historyCutoff } from '@duckrow/domain/sync';
 import { and, eq, gte, isNull, sql } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
-import { prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { competitions } from './competitions.table';
 
 const selectByFamily = selectAllBy(competitions, competitions.familyId);
 const upsertCompetition = upsertInto(competitions);
+const deleteById = deleteFrom(competitions);
 
 const ofFamily = eq(competitions.familyId, sql.placeholder('familyId'));
 
@@ -55,6 +56,6 @@ export function saveCompetition(scope: FamilyScope, competition: Competition): C
 }
 
 export function deleteCompetitionRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(competitions).where(eq(competitions.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'competitions', id);
 }

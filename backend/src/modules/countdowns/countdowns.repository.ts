@@ -1,13 +1,13 @@
 import type { Countdown } from '@duckrow/domain/countdowns';
-import { eq } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
-import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { countdowns } from './countdowns.table';
 
 const selectByFamily = selectAllBy(countdowns, countdowns.familyId);
 const upsertCountdown = upsertInto(countdowns);
+const deleteById = deleteFrom(countdowns);
 
 export const countdownSource: RecordSource<Countdown> = {
   collection: 'countdowns',
@@ -23,6 +23,6 @@ export function saveCountdown(scope: FamilyScope, countdown: Countdown): Countdo
 }
 
 export function deleteCountdownRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(countdowns).where(eq(countdowns.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'countdowns', id);
 }

@@ -2,7 +2,7 @@ import type { Deadline } from '@duckrow/domain/deadlines';
 import { historyCutoff } from '@duckrow/domain/sync';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
-import { prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { deadlines } from './deadlines.table';
@@ -10,6 +10,7 @@ import { deadlines } from './deadlines.table';
 export const listDeadlinesOfChild = selectAllBy(deadlines, deadlines.childId);
 export const listDeadlinesCreatedBy = selectAllBy(deadlines, deadlines.createdBy);
 const upsertDeadline = upsertInto(deadlines);
+const deleteById = deleteFrom(deadlines);
 
 const ofFamily = eq(deadlines.familyId, sql.placeholder('familyId'));
 
@@ -41,6 +42,6 @@ export function saveDeadline(scope: FamilyScope, deadline: Deadline): Deadline {
 }
 
 export function deleteDeadlineRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(deadlines).where(eq(deadlines.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'deadlines', id);
 }

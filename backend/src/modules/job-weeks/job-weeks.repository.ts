@@ -4,7 +4,7 @@ import type { PlainDate } from '@duckrow/domain/time/dates';
 import { and, eq, gte, isNull, max, sql } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
 import type { Db } from '../../db/connection';
-import { prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { jobWeeks } from './job-weeks.table';
@@ -13,6 +13,7 @@ export const findJobWeek = selectOneBy(jobWeeks, jobWeeks.id);
 export const listWeeksOfJob = selectAllBy(jobWeeks, jobWeeks.jobId);
 export const listWeeksOfChild = selectAllBy(jobWeeks, jobWeeks.childId);
 const upsertJobWeek = upsertInto(jobWeeks);
+const deleteById = deleteFrom(jobWeeks);
 
 const ofFamily = eq(jobWeeks.familyId, sql.placeholder('familyId'));
 
@@ -80,6 +81,6 @@ export function saveJobWeek(scope: FamilyScope, week: JobWeek): JobWeek {
 }
 
 export function deleteJobWeekRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(jobWeeks).where(eq(jobWeeks.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'jobWeeks', id);
 }

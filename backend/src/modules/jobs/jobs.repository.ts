@@ -1,7 +1,6 @@
 import type { Job } from '@duckrow/domain/jobs/jobs';
-import { eq } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
-import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { jobs } from './jobs.table';
@@ -9,6 +8,7 @@ import { jobs } from './jobs.table';
 export const findJob = selectOneBy(jobs, jobs.id);
 const selectByFamily = selectAllBy(jobs, jobs.familyId);
 const upsertJob = upsertInto(jobs);
+const deleteById = deleteFrom(jobs);
 
 export function listJobs({ db, family }: FamilyScope): Job[] {
   return selectByFamily(db, family.id);
@@ -28,6 +28,6 @@ export function saveJob(scope: FamilyScope, job: Job): Job {
 }
 
 export function deleteJobRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(jobs).where(eq(jobs.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'jobs', id);
 }

@@ -2,13 +2,14 @@ import type { Instant } from '@duckrow/domain/time/instants';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connection';
-import { prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { media, mediaTotals, type Upload } from './media.table';
 
 export const findUpload = selectOneBy(media, media.id);
 export const listUploadsOfRecord = selectAllBy(media, media.recordId);
 export const listUploadsByMember = selectAllBy(media, media.uploadedBy);
 export const saveUpload = upsertInto(media);
+const deleteById = deleteFrom(media);
 const findTotal = selectOneBy(mediaTotals, mediaTotals.id);
 const saveTotal = upsertInto(mediaTotals);
 
@@ -48,7 +49,7 @@ export function listUnattachedBefore(db: Db, cutoff: Instant): Upload[] {
 }
 
 export function deleteUpload(context: Context, { id, familyId, bytes }: Upload): void {
-  context.db.delete(media).where(eq(media.id, id)).run();
+  deleteById(context.db, id);
   addToStoredBytes(context.db, familyId, -bytes);
   context.afterCommit(({ mediaFolder }) => mediaFolder.remove(familyId, id));
 }

@@ -1,14 +1,14 @@
 import type { Member } from '@duckrow/domain/members';
-import { eq } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
-import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { members } from './members.table';
 
 export const findMember = selectOneBy(members, members.id);
 const selectByFamily = selectAllBy(members, members.familyId);
-const upsertMember = upsertInto(members);
+const upsertMember = upsertInto(members, [members.authUserId]);
+const deleteById = deleteFrom(members);
 
 export function listMembers({ db, family }: FamilyScope): Member[] {
   return selectByFamily(db, family.id);
@@ -32,6 +32,6 @@ export function saveMember(scope: FamilyScope, member: Member): Member {
 }
 
 export function deleteMemberRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(members).where(eq(members.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'members', id);
 }

@@ -1,10 +1,10 @@
 import type { PointEntry } from '@duckrow/domain/competitions/competitions';
 import { HISTORY_PAGE_SIZE, type HistoryQuery } from '@duckrow/domain/sync';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
 import type { Db } from '../../db/connection';
 import { olderThanPage } from '../../db/history';
-import { prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { listActiveCompetitions, listRecentlyFinished } from '../competitions/competitions.repository';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
@@ -15,13 +15,7 @@ export const listEntriesOfMember = selectAllBy(pointEntries, pointEntries.member
 export const listEntriesOfSubmission = selectAllBy(pointEntries, pointEntries.submissionId);
 export const listEntriesLoggedBy = selectAllBy(pointEntries, pointEntries.loggedBy);
 const upsertEntry = upsertInto(pointEntries);
-
-const deleteById = prepared((db) =>
-  db
-    .delete(pointEntries)
-    .where(eq(pointEntries.id, sql.placeholder('id')))
-    .prepare(),
-);
+const deleteById = deleteFrom(pointEntries);
 
 export const pointEntrySource: RecordSource<PointEntry> = {
   collection: 'pointEntries',
@@ -56,6 +50,6 @@ export function savePointEntry(scope: FamilyScope, entry: PointEntry): PointEntr
 }
 
 export function deletePointEntryRow(scope: FamilyScope, id: string): void {
-  deleteById(scope.db).run({ id });
+  deleteById(scope.db, id);
   logRemoval(scope, 'pointEntries', id);
 }

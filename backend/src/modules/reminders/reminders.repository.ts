@@ -1,7 +1,6 @@
 import type { Reminder } from '@duckrow/domain/reminders';
-import { eq } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
-import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { reminders } from './reminders.table';
@@ -9,6 +8,7 @@ import { reminders } from './reminders.table';
 export const listRemindersFor = selectAllBy(reminders, reminders.targetMemberId);
 const selectByFamily = selectAllBy(reminders, reminders.familyId);
 const upsertReminder = upsertInto(reminders);
+const deleteById = deleteFrom(reminders);
 
 export const reminderSource: RecordSource<Reminder> = {
   collection: 'reminders',
@@ -24,6 +24,6 @@ export function saveReminder(scope: FamilyScope, reminder: Reminder): Reminder {
 }
 
 export function deleteReminderRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(reminders).where(eq(reminders.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'reminders', id);
 }

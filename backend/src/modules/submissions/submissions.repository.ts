@@ -5,7 +5,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import type { FamilyScope } from '../../context';
 import type { Db } from '../../db/connection';
 import { olderThanPage } from '../../db/history';
-import { prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { media, type Upload } from '../media/media.table';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { Visibility } from '../sync/sync.source';
@@ -16,7 +16,14 @@ export const listSubmissionsOfItem = selectAllBy(submissions, submissions.itemId
 export const listSubmissionsOfChild = selectAllBy(submissions, submissions.childId);
 export const listSubmissionsSentBy = selectAllBy(submissions, submissions.sentBy);
 export const listSubmissionsReviewedBy = selectAllBy(submissions, submissions.reviewedBy);
-const upsertSubmission = upsertInto(submissions);
+const upsertSubmission = upsertInto(submissions, [
+  submissions.childId,
+  submissions.itemId,
+  submissions.weekOf,
+  submissions.tryNumber,
+  submissions.photoPath,
+]);
+const deleteById = deleteFrom(submissions);
 
 export const submissionVisibility: Visibility<Submission> = {
   collection: 'submissions',
@@ -134,6 +141,6 @@ export function saveSubmission(scope: FamilyScope, submission: Submission): Subm
 }
 
 export function deleteSubmissionRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(submissions).where(eq(submissions.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'submissions', id);
 }

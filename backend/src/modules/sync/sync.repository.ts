@@ -3,12 +3,11 @@ import type { CollectionName } from '@duckrow/domain/records';
 import { and, eq, gt, max, sql } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
 import type { Db } from '../../db/connection';
-import { prepared, selectOneBy, upsertInto } from '../../db/statements';
+import { prepared, selectOneBy } from '../../db/statements';
 import type { Audience, Identified, Visibility } from './sync.source';
 import { changes, feedEpoch, type Change } from './sync.table';
 
 export const findChange = selectOneBy(changes, changes.id);
-const upsertChange = upsertInto(changes);
 
 const ofFamily = eq(changes.familyId, sql.placeholder('familyId'));
 
@@ -26,6 +25,23 @@ const selectAfter = prepared((db) =>
     .from(changes)
     .where(and(ofFamily, gt(changes.position, sql.placeholder('position'))))
     .orderBy(changes.position)
+    .prepare(),
+);
+
+const upsertAtEnd = prepared((db) =>
+  db
+    .insert(changes)
+    .values({
+      id: sql.placeholder('id'),
+      familyId: sql.placeholder('familyId'),
+      collection: sql.placeholder('collection'),
+      seenBy: sql.placeholder('seenBy'),
+      position: sql`(select coalesce(max(${changes.position}), 0) + 1 from ${changes} where ${ofFamily})`,
+    })
+    .onConflictDoUpdate({
+      target: changes.id,
+      set: { position: sql`excluded.position`, seenBy: sql`excluded.seenBy` },
+    })
     .prepare(),
 );
 
@@ -57,7 +73,7 @@ function joinAudiences(a: Audience, b: Audience): Audience {
 function appendChange(scope: FamilyScope, collection: CollectionName, id: string, audience: Audience): void {
   const familyId = scope.family.id;
   const seenBy = joinAudiences(findChange(scope.db, id)?.seenBy ?? [], audience);
-  upsertChange(scope.db, { id, familyId, collection, seenBy, position: lastPosition(scope) + 1 });
+  upsertAtEnd(scope.db).run({ id, familyId, collection, seenBy });
   scope.afterCommit((runtime) => runtime.waitingSyncs.wake(familyId));
 }
 

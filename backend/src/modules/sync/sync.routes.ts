@@ -1,6 +1,7 @@
 import { hasNews, syncQuerySchema } from '@duckrow/domain/sync';
 import { SECOND } from '@duckrow/domain/time/instants';
 import { Router, type Request } from 'express';
+import { answer, answerCompressed } from '../../middleware/answers';
 import { asMember } from '../../middleware/caller';
 import { readFeed, type AnyFeed } from './sync.service';
 
@@ -23,5 +24,6 @@ syncRoutes.get('/', async (request, response) => {
   ) {
     seen = look(request, since);
   }
-  response.set('Cache-Control', 'no-store').json(seen.feed);
+  if (hasNews(seen.feed)) answerCompressed(response, seen.feed);
+  else answer(response, seen.feed);
 });

@@ -3,7 +3,7 @@ import type { Task } from '@duckrow/domain/tasks';
 import { and, count, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
 import type { Db } from '../../db/connection';
-import { prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, prepared, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { tasks } from './tasks.table';
@@ -11,6 +11,7 @@ import { tasks } from './tasks.table';
 export const findTask = selectOneBy(tasks, tasks.id);
 export const listTasksOfChild = selectAllBy(tasks, tasks.childId);
 const upsertTask = upsertInto(tasks);
+const deleteById = deleteFrom(tasks);
 
 const ofFamily = eq(tasks.familyId, sql.placeholder('familyId'));
 
@@ -59,6 +60,6 @@ export function saveTask(scope: FamilyScope, task: Task): Task {
 }
 
 export function deleteTaskRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(tasks).where(eq(tasks.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'tasks', id);
 }

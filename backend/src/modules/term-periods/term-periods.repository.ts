@@ -1,13 +1,13 @@
 import type { TermPeriod } from '@duckrow/domain/periods';
-import { eq } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
-import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { termPeriods } from './term-periods.table';
 
 const selectByFamily = selectAllBy(termPeriods, termPeriods.familyId);
 const upsertPeriod = upsertInto(termPeriods);
+const deleteById = deleteFrom(termPeriods);
 
 export const termPeriodSource: RecordSource<TermPeriod> = {
   collection: 'termPeriods',
@@ -23,6 +23,6 @@ export function savePeriod(scope: FamilyScope, period: TermPeriod): TermPeriod {
 }
 
 export function deletePeriodRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(termPeriods).where(eq(termPeriods.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'termPeriods', id);
 }

@@ -1,7 +1,6 @@
 import type { TimetableDay } from '@duckrow/domain/timetable';
-import { eq } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
-import { selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, selectAllBy, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange, logRemoval } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { timetableDays, timetableDuplicates, type TimetableDuplicate } from './timetable.table';
@@ -10,6 +9,7 @@ export const listDaysOfChild = selectAllBy(timetableDays, timetableDays.childId)
 export const findDuplicate = selectOneBy(timetableDuplicates, timetableDuplicates.id);
 const selectByFamily = selectAllBy(timetableDays, timetableDays.familyId);
 const upsertDay = upsertInto(timetableDays);
+const deleteById = deleteFrom(timetableDays);
 const upsertDuplicate = upsertInto(timetableDuplicates);
 
 export const timetableSource: RecordSource<TimetableDay> = {
@@ -32,6 +32,6 @@ export function saveDuplicate(scope: FamilyScope, duplicate: TimetableDuplicate)
 }
 
 export function deleteTimetableDayRow(scope: FamilyScope, id: string): void {
-  scope.db.delete(timetableDays).where(eq(timetableDays.id, id)).run();
+  deleteById(scope.db, id);
   logRemoval(scope, 'timetableDays', id);
 }
