@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components/feedback/DialogProvider';
 import { deleteRecord } from '../features/delete-record';
 import { useClient } from '../providers/client-context';
-import { useAction, type Action } from './useAction';
+import { useAction } from './useAction';
+import type { Action } from './useOneAtATime';
 
 interface Deletion {
   /** The collection's route, such as `/tasks`. */

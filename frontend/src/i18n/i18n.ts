@@ -2,13 +2,31 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 import type { Direction } from '../services/layout-direction';
-import { en } from './locales/en';
+import ar from './locales/ar.json';
+import de from './locales/de.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import hi from './locales/hi.json';
+import ru from './locales/ru.json';
+import zh from './locales/zh.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
   }
 }
+
+const RESOURCES = {
+  ar: { translation: ar },
+  de: { translation: de },
+  en: { translation: en },
+  es: { translation: es },
+  fr: { translation: fr },
+  hi: { translation: hi },
+  ru: { translation: ru },
+  zh: { translation: zh },
+};
 
 export function directionOf(language: string): Direction {
   return language === 'ar' ? 'rtl' : 'ltr';
@@ -23,7 +41,7 @@ export function createI18n(): i18n {
   void instance.init({
     lng: 'en',
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: RESOURCES,
     initAsync: false,
     interpolation: { escape: isolate },
   });

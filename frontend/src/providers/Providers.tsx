@@ -14,9 +14,7 @@ import { ClientContext } from './client-context';
 const ASK_ONCE = { networkMode: 'always', retry: false, gcTime: 0 } as const;
 
 export function Providers({ client, children }: { client: Client; children: ReactNode }): ReactNode {
-  const [queries] = useState(
-    () => new QueryClient({ defaultOptions: { queries: ASK_ONCE, mutations: ASK_ONCE } }),
-  );
+  const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: ASK_ONCE } }));
   return (
     <ClientContext value={client}>
       <I18nextProvider i18n={client.i18n}>

@@ -1,5 +1,5 @@
 import { Image, type ImageSource } from 'expo-image';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { bearerHeader, mediaUrl } from '../../api/api';
 import { keptFileName } from '../../features/media/kept-path';
@@ -32,12 +32,14 @@ function usePhotoSource(path: string, size: 'thumb' | 'full'): ImageSource {
 export function Photo({ path, label = '', size = 'thumb', fit = 'cover', style }: Props): ReactNode {
   const source = usePhotoSource(path, size);
   const isOffline = useAppState((state) => state.isOffline);
+  // A photo that failed gets a new key, and so another try, once there is a connection.
+  const [failedPath, setFailedPath] = useState<string | null>(null);
   return (
     <View style={[styles.frame, style]}>
       <Icon name={isOffline ? 'cloud-offline-outline' : 'image-outline'} color={colors.fieldLine} />
-      {/* The key loads a photo afresh when the connection returns. */}
       <Image
-        key={String(isOffline)}
+        key={String(failedPath === path && !isOffline)}
+        onError={() => setFailedPath(path)}
         source={source}
         recyclingKey={path}
         contentFit={fit}

@@ -13,3 +13,7 @@ export function showSuccess(message: string): void {
 export function showProblem(message: string): void {
   show('error', message, 6000);
 }
+
+export function hideMessage(): void {
+  Toast.hide();
+}

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { showProblem } from '../feedback/toasts';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { hideMessage, showProblem } from '../feedback/toasts';
 import { describeIssue } from './describe-issue';
 
 export interface FormSetup<Typed extends FieldValues, Checked> {
@@ -31,27 +32,22 @@ export function useCheckedForm<Typed extends FieldValues, Checked>({
 }: FormSetup<Typed, Checked>): CheckedForm<Typed, Checked> {
   const { t } = useTranslation();
   const [failure, setFailure] = useState<unknown>(null);
-  const isSubmitting = useRef(false);
   const form = useForm<Typed, unknown, Checked>({
     defaultValues,
     resolver: zodResolver(schema, { error: (issue) => describeIssue(issue, t) }),
   });
 
-  function submit(): void {
-    if (isSubmitting.current) return;
-    isSubmitting.current = true;
-    setFailure(null);
+  const submitIfValid = form.handleSubmit(
+    (values) => onSubmit(values, form.getValues()),
     // The field at fault may be scrolled out of sight.
-    const checkAndSubmit = form.handleSubmit(
-      (values) => onSubmit(values, form.getValues()),
-      () => showProblem(t('problems.checkForm')),
-    );
-    checkAndSubmit()
-      .catch(setFailure)
-      .finally(() => {
-        isSubmitting.current = false;
-      });
-  }
+    () => showProblem(t('problems.checkForm')),
+  );
 
-  return { ...form, submit, failure, isBusy: form.formState.isSubmitting };
+  const { run, isBusy } = useOneAtATime(() => {
+    setFailure(null);
+    hideMessage();
+    return submitIfValid();
+  }, setFailure);
+
+  return { ...form, submit: run, failure, isBusy };
 }

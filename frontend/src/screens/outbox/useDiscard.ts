@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/feedback/DialogProvider';
 import type { QueuedWrite } from '../../features/outbox/queued-write';
-import { useAction, type Action } from '../../hooks/useAction';
+import { useAction } from '../../hooks/useAction';
+import type { Action } from '../../hooks/useOneAtATime';
 import { useClient } from '../../providers/client-context';
 
 /** Asks, and then drops writes that never reached the server. */

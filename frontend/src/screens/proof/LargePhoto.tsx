@@ -8,8 +8,14 @@ import { Touchable } from '../../components/design/Touchable';
 import { colors } from '../../theme/colors';
 import { radius, space } from '../../theme/layout';
 
+interface Props {
+  path: string;
+  title: string;
+  fit?: 'cover' | 'contain';
+}
+
 /** A photo across the screen, which opens full screen when tapped. */
-export function LargePhoto({ path, title }: { path: string; title: string }): ReactNode {
+export function LargePhoto({ path, title, fit }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -17,7 +23,7 @@ export function LargePhoto({ path, title }: { path: string; title: string }): Re
       aria-label={t('photo.open', { title })}
       onPress={() => navigation.navigate('Photo', { path, title })}
     >
-      <Photo path={path} size="full" style={styles.photo} />
+      <Photo path={path} size="full" fit={fit} style={styles.photo} />
       <View style={styles.corner}>
         <Icon name="expand" size={18} color={colors.onSolid} />
       </View>

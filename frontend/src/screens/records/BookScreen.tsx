@@ -37,7 +37,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         )
       }
     >
-      <LargePhoto path={book.coverPath} title={book.title} />
+      <LargePhoto fit="contain" path={book.coverPath} title={book.title} />
       <Card hasRows>
         <Row
           leading={<IconWell icon="book" tone="green" />}

@@ -4,7 +4,8 @@ import type { ApprovalAnswer, Submission, Verdict } from '@duckrow/domain/submis
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/feedback/DialogProvider';
 import { showProblem } from '../../components/feedback/toasts';
-import { useAction, type Action } from '../../hooks/useAction';
+import { useAction } from '../../hooks/useAction';
+import type { Action } from '../../hooks/useOneAtATime';
 import { useRecord } from '../../hooks/useRecords';
 import { useClient } from '../../providers/client-context';
 
