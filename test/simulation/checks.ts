@@ -57,6 +57,9 @@ export function checkPromise({ ledger }, phone) {
 export function checkPrivacy(phone) {
   const me = phone.me();
   if (me?.role !== 'child') return;
+  const othersWrites = phone.state().outbox.filter((write) => write.memberId !== me.id);
+  expectNone('queued by someone else', othersWrites);
+
   const shards = [...phone.disk.storage.rows]
     .filter(([key]) => key.includes('/cache/'))
     .map(([, text]) => JSON.parse(text))

@@ -12,7 +12,8 @@ export function seedDice(seed) {
   const fraction = () => parseInt(nextHex().slice(0, 8), 16) / 2 ** 32;
   const newId = () => nextHex().replace(/(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
 
-  jest.spyOn(Math, 'random').mockImplementation(fraction);
+  // Jest itself calls this now and then, so it must not use up throws.
+  jest.spyOn(Math, 'random').mockReturnValue(0.5);
   jest.spyOn(crypto, 'randomUUID').mockImplementation(newId);
   afterThisTest(() => jest.restoreAllMocks());
 

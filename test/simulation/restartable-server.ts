@@ -26,7 +26,8 @@ export async function startRestartableServer(databaseBytes) {
     db: openUnflushed(file),
     wrap(firstApp) {
       app = firstApp;
-      return createServer((request, response) => app(request, response));
+      // On a busy machine an idle connection could be closed under the next request, which no seed would replay.
+      return createServer({ keepAliveTimeout: 0 }, (request, response) => app(request, response));
     },
   });
   const { runtime } = server;

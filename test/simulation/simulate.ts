@@ -61,7 +61,8 @@ async function calmDown(world, phones, minutes) {
   for (let minute = 0; minute < minutes; minute += 1) {
     passTime(world, MINUTE);
     for (const phone of phones) await bringBack(world, phone);
-    await world.turns.take();
+    await world.turns.take(1000);
+    if (!world.turns.isQuiet()) throw new Error('A phone keeps calling the server without a pause');
   }
 }
 

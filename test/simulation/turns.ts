@@ -14,6 +14,7 @@ export function createTurns(dice) {
   }
 
   return {
+    isQuiet: () => waiting.length === 0,
     wait: () => new Promise((resolve) => waiting.push(resolve)),
 
     /** Holds back the next turn until work that takes real time is done. */
@@ -22,7 +23,7 @@ export function createTurns(dice) {
       return realWork;
     },
 
-    async take(count = Infinity) {
+    async take(count) {
       await settle();
       for (let taken = 0; taken < count && waiting.length > 0; taken += 1) {
         const [resume] = waiting.splice(dice.below(waiting.length), 1);

@@ -31,6 +31,7 @@ export function upsetsOf(world, phone) {
   const { dice, server, ledger } = world;
   const me = phone.me();
   const childOnly = me?.role === 'child' ? 1 : 0;
+  const waitingCount = me ? phone.state().outbox.length : 0;
 
   function signOut() {
     ledger.giveUp(phone.state().outbox);
@@ -51,6 +52,6 @@ export function upsetsOf(world, phone) {
     [1, server.restart],
     [1, restartServerDaysLater],
     [childOnly, signOut],
-    [childOnly, () => bodyOf(parentAtHome(world).post(`/members/${me.id}/sign-out`))],
+    [childOnly * (1 + waitingCount), () => bodyOf(parentAtHome(world).post(`/members/${me.id}/sign-out`))],
   ];
 }
