@@ -43,13 +43,13 @@ export function selectOneBy<Table extends SQLiteTable>(
  */
 export function upsertInto<Table extends SQLiteTable & { id: SQLiteColumn }>(
   table: Table,
-  fixed: SQLiteColumn[] = [],
+  fixed: (keyof Table['$inferSelect'])[] = [],
 ): (db: Db, row: Table['$inferSelect']) => void {
   const columns = Object.entries(getTableColumns(table));
   const values = Object.fromEntries(columns.map(([key]) => [key, sql.placeholder(key)]));
   const set = Object.fromEntries(
     columns
-      .filter(([key, column]) => key !== 'id' && key !== 'familyId' && !fixed.includes(column))
+      .filter(([key]) => !['id', 'familyId', ...fixed].includes(key))
       .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
   );
   const statement = prepared((db) =>

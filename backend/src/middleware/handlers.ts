@@ -1,6 +1,6 @@
 import { idField } from '@duckrow/domain/fields';
 import type { FamilyRecord } from '@duckrow/domain/records';
-import type { Request, RequestHandler, Response } from 'express';
+import type { Request, RequestHandler } from 'express';
 import { z } from 'zod';
 import type { AccountContext, FamilyContext } from '../context';
 import { findEarlierCreate, isRepeatedEdit } from '../modules/sync/sync.repeats';

@@ -7,7 +7,7 @@ import { members } from './members.table';
 
 export const findMember = selectOneBy(members, members.id);
 const selectByFamily = selectAllBy(members, members.familyId);
-const upsertMember = upsertInto(members, [members.authUserId]);
+const upsertMember = upsertInto(members, ['authUserId']);
 const deleteById = deleteFrom(members);
 
 export function listMembers({ db, family }: FamilyScope): Member[] {

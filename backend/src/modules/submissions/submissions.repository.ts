@@ -16,13 +16,7 @@ export const listSubmissionsOfItem = selectAllBy(submissions, submissions.itemId
 export const listSubmissionsOfChild = selectAllBy(submissions, submissions.childId);
 export const listSubmissionsSentBy = selectAllBy(submissions, submissions.sentBy);
 export const listSubmissionsReviewedBy = selectAllBy(submissions, submissions.reviewedBy);
-const upsertSubmission = upsertInto(submissions, [
-  submissions.childId,
-  submissions.itemId,
-  submissions.weekOf,
-  submissions.tryNumber,
-  submissions.photoPath,
-]);
+const upsertSubmission = upsertInto(submissions, ['childId', 'itemId', 'weekOf', 'tryNumber', 'photoPath']);
 const deleteById = deleteFrom(submissions);
 
 export const submissionVisibility: Visibility<Submission> = {
