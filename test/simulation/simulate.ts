@@ -1,4 +1,4 @@
-import { MINUTE } from '@duckrow/domain/time/instants';
+import { SECOND } from '@duckrow/domain/time/instants';
 import { Failure } from '../../frontend/src/api/failure';
 import { fakeTheTimers } from '../phone/fake-timers';
 import { familyOfFour } from '../server/people';
@@ -13,6 +13,9 @@ import { DiskFault, unreliablePhone } from './unreliable-phone';
 import { bringBack, passTime, upsetsOf } from './upsets';
 
 const STEPS = 60;
+
+// Long enough for a held sync to be answered, and too short for it to time out.
+const CALM_ROUND = 30 * SECOND;
 
 /** Made once and copied for each seed, since hashing four passwords takes longer than a run. */
 export async function prepareFamily() {
@@ -55,13 +58,16 @@ async function step(world, phone) {
 }
 
 /** The faults end. An app that is open gets no prod: its own timers have to bring it up to date. */
-async function calmDown(world, phones, minutes) {
+async function calmDown(world, phones, rounds) {
   world.isCalm = true;
   for (const phone of phones) Object.assign(phone, { isOffline: false, isDiskFull: false });
-  for (let minute = 0; minute < minutes; minute += 1) {
-    passTime(world, MINUTE);
-    for (const phone of phones) await bringBack(world, phone);
-    await world.turns.take(1000);
+  for (let round = 0; round < rounds; round += 1) {
+    passTime(world, CALM_ROUND);
+    // One phone at a time, since a child's new sign-in code cancels their last.
+    for (const phone of phones) {
+      await bringBack(world, phone);
+      await world.turns.take(1000);
+    }
     if (!world.turns.isQuiet()) throw new Error('A phone keeps calling the server without a pause');
   }
 }
@@ -83,7 +89,7 @@ export async function simulate(family, seed) {
     }
   }
 
-  await calmDown(world, phones, 3);
+  await calmDown(world, phones, 4);
   await checkServer(world);
   for (const phone of phones) await checkAgreement(world, phone);
 
