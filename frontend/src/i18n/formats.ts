@@ -1,4 +1,4 @@
-import type { Language } from '@duckrow/domain/languages';
+import { hasArabic, isolateFromArabic, type Language } from '@duckrow/domain/languages';
 import { daysBetween, shiftDate, type PlainDate, type TimeOfDay } from '@duckrow/domain/time/dates';
 import type { Instant } from '@duckrow/domain/time/instants';
 import { wallClockAt } from '@duckrow/domain/time/zones';
@@ -101,5 +101,6 @@ export function createFormats({ t, language, zone, today, uses24HourClock }: For
 
 /** Joins the parts of a supporting line, leaving out those that are absent. */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  const present = parts.flatMap((part) => part || []);
+  return (present.some(hasArabic) ? present.map(isolateFromArabic) : present).join(' · ');
 }

@@ -1,4 +1,4 @@
-import { createFormats } from './formats';
+import { createFormats, dotted } from './formats';
 import { createI18n } from './i18n';
 
 /** The app's i18next as it starts on Hermes, which has no `Intl.PluralRules`. */
@@ -42,6 +42,10 @@ test('a Latin name is kept apart from the Arabic around it', async () => {
   await i18n.changeLanguage('ar');
 
   expect(i18n.t('home.greeting', { name: 'Mia' })).toContain('\u2068Mia\u2069');
+});
+
+test('a Latin name does not draw in the number that starts an Arabic date', () => {
+  expect(dotted('Leo', '5 يناير')).toBe('\u2068Leo\u2069 · 5 يناير');
 });
 
 test.each([

@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules, and without it i18next would silently use English plurals.
 import 'intl-pluralrules';
+import { isolateFromArabic } from '@duckrow/domain/languages';
 import { createInstance, type i18n } from 'i18next';
 import type { Direction } from '../services/layout-direction';
 import ar from './locales/ar.json';
@@ -34,16 +35,12 @@ export function directionOf(language: string): Direction {
 
 export function createI18n(): i18n {
   const instance = createInstance();
-  // In a right-to-left sentence, a name in another script must not pull the words around it out of order.
-  const isolate = (value: string): string =>
-    directionOf(instance.language) === 'rtl' ? `\u2068${value}\u2069` : value;
-
   void instance.init({
     lng: 'en',
     fallbackLng: 'en',
     resources: RESOURCES,
     initAsync: false,
-    interpolation: { escape: isolate },
+    interpolation: { escape: (value) => (instance.language === 'ar' ? isolateFromArabic(value) : value) },
   });
   return instance;
 }
