@@ -6,7 +6,7 @@ import { useClient } from '../providers/client-context';
 import { useAction } from './useAction';
 import type { Action } from './useOneAtATime';
 
-interface Deletion {
+export interface Deletion {
   /** The collection's route, such as `/tasks`. */
   route: string;
   id: string;

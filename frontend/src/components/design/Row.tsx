@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const LEAST_ROOM_FOR_WORDS = 124;
 
 export interface RowProps {
   title: string;
@@ -27,11 +29,12 @@ export function Row({
   isStruckThrough = false,
   onPress,
 }: RowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       <View style={styles.middle}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: LEAST_ROOM_FOR_WORDS * fontScale }]}>
           <Text variant="name" style={isStruckThrough && styles.struck}>
             {title}
           </Text>
@@ -76,6 +79,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
+  words: { flexGrow: 1, flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

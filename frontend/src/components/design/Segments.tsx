@@ -37,7 +37,12 @@ export function Segments<Value extends string | null>({ options, value, onChange
               onPress={() => onChange(option.value)}
               style={[styles.option, isSelected && styles.selected]}
             >
-              <Text variant="label" color={isSelected ? tones.purple.ink : colors.quiet} numberOfLines={1}>
+              <Text
+                variant="label"
+                color={isSelected ? tones.purple.ink : colors.quiet}
+                numberOfLines={1}
+                style={options.length > 2 && styles.oneOfMany}
+              >
                 {option.label}
               </Text>
             </Touchable>
@@ -60,5 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.pill,
   },
+  // A long name is cut short, so that the next option shows that there is more to scroll to.
+  oneOfMany: { maxWidth: 110 },
   selected: { backgroundColor: colors.card, boxShadow: SOFT_SHADOW },
 });

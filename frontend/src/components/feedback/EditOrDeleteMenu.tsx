@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeletion } from '../../hooks/useDeletion';
-import { Menu } from './Menu';
+import { useDeletion, type Deletion } from '../../hooks/useDeletion';
+import { Menu, type MenuItem } from './Menu';
 
 interface Props {
-  deletion: Parameters<typeof useDeletion>[0];
+  deletion: Deletion;
   onEdit: () => void;
+  /** Further actions, between the two. */
+  others?: MenuItem[];
 }
 
-/** The header control of a record that can only be edited or deleted. */
-export function EditOrDeleteMenu({ deletion, onEdit }: Props): ReactNode {
+/** The header control of a record that can be changed. */
+export function EditOrDeleteMenu({ deletion, onEdit, others = [] }: Props): ReactNode {
   const { t } = useTranslation();
   const remove = useDeletion(deletion);
   return (
@@ -17,6 +19,7 @@ export function EditOrDeleteMenu({ deletion, onEdit }: Props): ReactNode {
       label={t('common.more')}
       items={[
         { label: t('common.edit'), icon: 'pencil', tone: 'blue', onPress: onEdit },
+        ...others,
         { label: t('common.delete'), icon: 'trash', tone: 'red', onPress: remove.run },
       ]}
     />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, tones } from '../../theme/colors';
 import { radius, space, TOUCH_TARGET } from '../../theme/layout';
 import { Text } from '../design/Text';
@@ -16,6 +16,8 @@ interface Props {
 
 /** One of a row of short choices that share its width. */
 export function ChoiceTile({ shortLabel, label, role, isChosen, onPress }: Props): ReactNode {
+  // Seven fit across. With large text they wrap onto a second row.
+  const minWidth = `${12 * useWindowDimensions().fontScale}%` as const;
   return (
     <Touchable
       role={role}
@@ -23,7 +25,7 @@ export function ChoiceTile({ shortLabel, label, role, isChosen, onPress }: Props
       aria-checked={isChosen}
       hitSlop={space.xs / 2}
       onPress={onPress}
-      style={[styles.tile, isChosen && styles.chosen]}
+      style={[styles.tile, { minWidth }, isChosen && styles.chosen]}
     >
       <Text variant="label" color={isChosen ? colors.onSolid : colors.text}>
         {shortLabel}
@@ -35,7 +37,6 @@ export function ChoiceTile({ shortLabel, label, role, isChosen, onPress }: Props
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '12%',
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeletion } from '../../hooks/useDeletion';
+import { useDeletion, type Deletion } from '../../hooks/useDeletion';
 import { IconButton } from '../design/IconButton';
 
 /** The bin in an editor's header. */
-export function DeleteButton(record: Parameters<typeof useDeletion>[0]): ReactNode {
+export function DeleteButton(record: Deletion): ReactNode {
   const { t } = useTranslation();
   const deletion = useDeletion(record);
   return (

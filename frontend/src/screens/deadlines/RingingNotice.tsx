@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
 import { useNow } from '../../hooks/useTime';
+import { dotted } from '../../i18n/formats';
 import { useFormats } from '../../providers/FormatsProvider';
 
 /** When the alerts that are still to come will ring. Nothing if none will. */
@@ -11,6 +12,6 @@ export function RingingNotice({ deadline }: { deadline: Deadline }): ReactNode {
   const formats = useFormats();
   const alerts = deadlineAlerts(deadline, useNow());
   if (alerts.length === 0) return null;
-  const times = formats.list(alerts.map(formats.moment));
+  const times = dotted(...alerts.map(formats.moment));
   return <Notice icon="notifications" message={t('deadlineAlerts.ringing', { times })} />;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/design/Card';
 import { IconWell } from '../../components/design/IconWell';
 import { Section } from '../../components/design/Section';
@@ -27,13 +27,18 @@ export function Shortcuts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isParent = useIsParent();
+  const width = useWindowDimensions().fontScale > 1.2 ? '50%' : '33.3%';
   const shortcuts = SHORTCUTS.filter(({ screen }) => isParent || screen !== 'Queue');
 
   return (
     <Section title={t('home.everything')}>
       <Card style={styles.grid}>
         {shortcuts.map(({ screen, icon, tone }) => (
-          <Touchable key={screen} onPress={() => navigation.navigate(screen)} style={styles.shortcut}>
+          <Touchable
+            key={screen}
+            onPress={() => navigation.navigate(screen)}
+            style={[styles.shortcut, { width }]}
+          >
             <IconWell icon={icon} tone={tone} />
             <Text variant="pill" isCentred>
               {t(`shortcuts.${screen}`)}
@@ -54,7 +59,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   shortcut: {
-    width: '33.3%',
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.sm,

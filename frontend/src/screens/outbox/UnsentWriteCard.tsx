@@ -11,6 +11,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { WaitingPill } from '../../components/feedback/WaitingPill';
 import { keptPath } from '../../features/media/kept-path';
 import { attachmentOf, kindOf, type QueuedWrite } from '../../features/outbox/queued-write';
+import { useAppState } from '../../hooks/useAppState';
 import { dotted } from '../../i18n/formats';
 import { useFormats } from '../../providers/FormatsProvider';
 
@@ -23,6 +24,8 @@ interface Props {
 export function UnsentWriteCard({ write, onRetry, onDiscard }: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
+  // A write that the server can never take would otherwise hold up all that follow it.
+  const isServerFailing = useAppState((state) => state.isSendingStalled && !state.isOffline);
   const file = attachmentOf(write);
   const hasPhoto = file !== undefined && file.field !== 'audioPath';
 
@@ -49,6 +52,9 @@ export function UnsentWriteCard({ write, onRetry, onDiscard }: Props): ReactNode
             <Button grows label={t('common.retry')} onPress={onRetry} />
           </Inline>
         </>
+      )}
+      {!write.reason && isServerFailing && (
+        <Button look="outline" label={t('outbox.discard')} onPress={onDiscard} />
       )}
     </Card>
   );

@@ -40,7 +40,8 @@ function WeekTile({ week, namesChild, isShown, onPress }: TileProps): ReactNode 
   return (
     <Touchable
       aria-label={dotted(date, child?.displayName, look.label)}
-      aria-selected={isShown}
+      role="radio"
+      aria-checked={isShown}
       onPress={onPress}
       style={[styles.tile, width / fontScale < FOUR_ACROSS && styles.wide, isShown && styles.shown]}
     >
