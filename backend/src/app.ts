@@ -1,10 +1,10 @@
 import express, { type Express } from 'express';
 import { MemoryStore } from 'express-rate-limit';
-import helmet from 'helmet';
 import { MissingError } from './errors';
 import { answerWithError } from './middleware/errors';
 import { limitSignUps } from './middleware/rate-limits';
 import { logRequest } from './middleware/request-log';
+import { securityHeaders } from './middleware/security-headers';
 import { ROUTERS } from './modules/routers';
 import type { Runtime } from './runtime';
 
@@ -19,10 +19,11 @@ export function createApp(runtime: Runtime): Express {
   app.locals.runtime = runtime;
   app.locals.hourlyCounts = new MemoryStore();
   app.set('trust proxy', runtime.settings.TRUST_PROXY ?? false);
+  app.disable('x-powered-by');
   // Phones follow the change feed, so nothing would ever send an ETag back.
   app.set('etag', false);
 
-  app.use(logRequest, helmet(), express.json({ limit: '100kb' }));
+  app.use(logRequest, securityHeaders, express.json({ limit: '100kb' }));
   app.use('/auth/signup', limitSignUps(runtime.settings, app.locals.hourlyCounts));
   for (const [prefix, router] of Object.entries(ROUTERS)) app.use(prefix, router);
   app.use(() => {

@@ -1,3 +1,4 @@
+import type { Instant } from '@duckrow/domain/time/instants';
 import type { Request } from 'express';
 import { transact, type AccountContext, type FamilyContext } from '../context';
 import { isFullDisk, NoRightError } from '../errors';
@@ -5,10 +6,10 @@ import { identifyCaller, noteUse, type Caller } from '../modules/sessions/sessio
 import { settleFamily } from '../scheduled/settle';
 
 /** Who sent a request. Throws 401 for anyone who is not signed in. */
-export function callerOf(request: Request): Caller {
-  const { db, clock } = request.app.locals.runtime;
+export function callerOf(request: Request, now = request.app.locals.runtime.clock.now()): Caller {
+  const { db } = request.app.locals.runtime;
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  return identifyCaller(db, token, clock.now());
+  return identifyCaller(db, token, now);
 }
 
 function isRead(request: Request): boolean {
@@ -16,9 +17,8 @@ function isRead(request: Request): boolean {
 }
 
 /** What time alone changes, such as a new week, happens first and stays even if the request is refused. */
-function catchUpWithTime(request: Request, { session, family, settleAt }: Caller): void {
+function catchUpWithTime(request: Request, { session, family, settleAt }: Caller, now: Instant): void {
   const { runtime } = request.app.locals;
-  const now = runtime.clock.now();
   try {
     noteUse(runtime.db, session, now);
     if (family && settleAt && settleAt <= now) settleFamily(runtime, family);
@@ -31,19 +31,23 @@ function catchUpWithTime(request: Request, { session, family, settleAt }: Caller
 /** Runs work for whoever is signed in, in one transaction. */
 export function asAccount<Result>(request: Request, work: (context: AccountContext) => Result): Result {
   const { runtime } = request.app.locals;
-  const caller = callerOf(request);
-  catchUpWithTime(request, caller);
+  const arrivedAt = runtime.clock.now();
+  const caller = callerOf(request, arrivedAt);
+  catchUpWithTime(request, caller, arrivedAt);
 
   const { session, member, family } = caller;
   const lock = isRead(request) ? 'deferred' : 'immediate';
-  return transact(runtime, (context) => work({ ...context, session, member, family }), lock);
+  return transact(
+    runtime,
+    ({ db, now, afterCommit }) => work({ db, now, afterCommit, session, member, family }),
+    lock,
+  );
 }
 
 /** Runs work for a member of a family, in one transaction. */
 export function asMember<Result>(request: Request, work: (context: FamilyContext) => Result): Result {
-  return asAccount(request, (context) => {
-    const { member, family } = context;
+  return asAccount(request, ({ db, now, afterCommit, session, member, family }) => {
     if (!member || !family) throw new NoRightError('no-family');
-    return work({ ...context, member, family });
+    return work({ db, now, afterCommit, session, member, family });
   });
 }
