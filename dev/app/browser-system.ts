@@ -17,6 +17,7 @@ export const browserSystem: System = {
   preferredLanguages: () => navigator.languages.map((tag) => tag.slice(0, 2)),
   timeZone: () => localFormat.timeZone,
   uses24HourClock: () => !localFormat.hour12,
+  isActive: () => !document.hidden,
   onActiveChange: (handler) => {
     const tell = (): void => handler(!document.hidden);
     document.addEventListener('visibilitychange', tell);

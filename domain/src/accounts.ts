@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { codeField } from './fields';
+import { HOUR } from './time/instants';
 import { plainForm } from './typed-text';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 export const SIGN_IN_CODE_LENGTH = 8;
 export const SIGN_IN_CODE_MINUTES = 15;
+
+/** After signing in by code. An offer that was skipped must not wait for whoever picks the phone up next week. */
+export const TIME_TO_RESET_PASSWORD = HOUR;
 
 export const accountErrors = {
   'wrong-credentials': 'The e-mail address or the password is wrong.',

@@ -15,7 +15,7 @@ export interface Achievement extends CreatedRecord {
   createdAt: Instant;
 }
 
-export const achievementDetailsSchema = z.object({
+const achievementDetailsSchema = z.object({
   title: titleField,
   description: noteField.optional(),
   photoPath: mediaPathField,

@@ -11,7 +11,7 @@ export interface Book extends CreatedRecord {
   finishedOn: PlainDate;
 }
 
-export const bookDetailsSchema = z.object({
+const bookDetailsSchema = z.object({
   title: titleField,
   author: blankableText(MAX_TITLE_LENGTH).optional(),
   coverPath: mediaPathField,

@@ -6,7 +6,7 @@ import { addTime, DAY, HOUR, MINUTE, WEEK, type Instant } from './time/instants'
 
 export const DEADLINE_TYPES = ['assignment', 'test'] as const;
 export const PRESET_OFFSETS_MIN = [WEEK, 3 * DAY, DAY, HOUR].map((lead) => lead / MINUTE);
-export const MAX_ALERTS = 10;
+const MAX_ALERTS = 10;
 export const MAX_OFFSET_MIN = (365 * DAY) / MINUTE;
 
 export const deadlineErrors = {

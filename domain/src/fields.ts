@@ -5,7 +5,7 @@ import { isTimeZone } from './time/zones';
 import { parseWholeNumber, plainCode } from './typed-text';
 
 export const MAX_TITLE_LENGTH = 80;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 interface Refusal {
   params: { code: ErrorCode };

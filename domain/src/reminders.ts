@@ -5,7 +5,7 @@ import type { FamilyRecord, Origin } from './records';
 import { WEEKDAYS, type TimeOfDay } from './time/dates';
 
 export const MAX_CLIP_SECONDS = 60;
-export const REMINDER_KINDS = ['text', 'voice'] as const;
+const REMINDER_KINDS = ['text', 'voice'] as const;
 export const REMINDER_SCOPES = ['always', 'term', 'holiday', 'both'] as const;
 
 export const reminderErrors = {

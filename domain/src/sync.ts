@@ -3,7 +3,7 @@ import { idField, instantField } from './fields';
 import type { CollectionName, RecordLists } from './records';
 import { addTime, WEEK, type Instant } from './time/instants';
 
-export const CACHED_WEEKS = 8;
+const CACHED_WEEKS = 8;
 export const HISTORY_PAGE_SIZE = 30;
 const MAX_WAIT_SECONDS = 60;
 

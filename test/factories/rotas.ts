@@ -19,7 +19,7 @@ export function makeRota({ now = THURSDAY, zone = LONDON, ...fields } = {}) {
 
 export const sharedRota = (fields = {}) => makeRota({ childIds: ['mia', 'leo'], ...fields });
 
-export const storedWeeks = (rota) => [...rota.stored.values()].flat();
+const storedWeeks = (rota) => [...rota.stored.values()].flat();
 
 export const weekIn = (rota, weekOf = THIS_WEEK) => findWeek(rota, rota.jobs[0], weekOf);
 

@@ -54,6 +54,7 @@ function fakeSystem() {
     preferredLanguages: () => ['en'],
     timeZone: () => 'Europe/London',
     uses24HourClock: () => true,
+    isActive: () => true,
     onActiveChange: activeChanges.add,
     onConnectionChange: connectionChanges.add,
     onBackPress: backPresses.add,

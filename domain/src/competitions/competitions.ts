@@ -4,11 +4,11 @@ import { MAX_MEMBERS, type Member } from '../members';
 import type { FamilyRecord, Origin } from '../records';
 import type { Instant } from '../time/instants';
 
-export const COMPETITION_MODES = ['mostPoints', 'firstTo'] as const;
+const COMPETITION_MODES = ['mostPoints', 'firstTo'] as const;
 export const MIN_PARTICIPANTS = 2;
 export const MAX_ACTIVITIES = 50;
 export const MAX_ACTIVITY_POINTS = 100;
-export const MAX_TARGET = 100_000;
+const MAX_TARGET = 100_000;
 
 export const competitionErrors = {
   'too-few-participants': `A competition needs at least ${MIN_PARTICIPANTS} participants.`,

@@ -11,7 +11,7 @@ export function useLiveClient(): void {
     const setOnScreen = (isOnScreen: boolean): void =>
       void client.setOnScreen(isOnScreen).catch(crashReports.record);
 
-    setOnScreen(true);
+    setOnScreen(system.isActive());
     const ticker = setInterval(() => client.readClock(), MINUTE);
     const stopWatchingScreen = system.onActiveChange(setOnScreen);
     const stopWatchingConnection = system.onConnectionChange(

@@ -7,6 +7,8 @@ export interface System {
   preferredLanguages: () => string[];
   timeZone: () => string;
   uses24HourClock: () => boolean;
+  /** False when the system has started the app in the background. */
+  isActive: () => boolean;
   /** The app has come to the front (true) or left it (false). */
   onActiveChange: (handler: (isActive: boolean) => void) => Unsubscribe;
   onConnectionChange: (handler: (isConnected: boolean) => void) => Unsubscribe;

@@ -1,3 +1,4 @@
+import type { Instant } from '@duckrow/domain/time/instants';
 import type { Storage } from '../services/storage';
 import { readJson, storageKey, writeJson } from './stored-json';
 
@@ -8,12 +9,15 @@ export interface PhoneNotes {
   celebratedApprovalIds: string[];
   celebratedCompetitionIds: string[];
   syncsCalendar: boolean;
+  /** Set by signing in with a code, which allows a new password without the old one. */
+  mayResetPasswordUntil: Instant | null;
 }
 
 export const NO_NOTES: PhoneNotes = {
   celebratedApprovalIds: [],
   celebratedCompetitionIds: [],
   syncsCalendar: false,
+  mayResetPasswordUntil: null,
 };
 
 export async function loadNotes(storage: Storage): Promise<PhoneNotes> {

@@ -26,8 +26,6 @@ export interface AppState extends Snapshot {
   /** The last try at sending the outbox failed, and the next is waiting. */
   isSendingStalled: boolean;
   notificationTrouble: 'denied' | 'push-failed' | null;
-  /** Set by signing in with a code, which allows a new password without the old one. */
-  mayResetPassword: boolean;
   /** The time that screens show things by. It is at most a minute old. */
   now: Instant;
 }
@@ -43,7 +41,6 @@ export const SIGNED_OUT: Omit<AppState, 'now' | 'strandedWrites'> = {
   isOffline: false,
   isSendingStalled: false,
   notificationTrouble: null,
-  mayResetPassword: false,
 };
 
 export function createAppStore(now: Instant): Store {
@@ -56,4 +53,8 @@ export function selectMe({ records, session }: AppState): Member | undefined {
 
 export function selectFamily(state: AppState): Family | undefined {
   return findRecord(state.records, 'families', selectMe(state)?.familyId);
+}
+
+export function selectMayResetPassword({ notes, now }: AppState): boolean {
+  return notes.mayResetPasswordUntil !== null && now < notes.mayResetPasswordUntil;
 }

@@ -1,6 +1,11 @@
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES, type CodeSessionGrant } from '@duckrow/domain/accounts';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_MINUTES,
+  TIME_TO_RESET_PASSWORD,
+  type CodeSessionGrant,
+} from '@duckrow/domain/accounts';
 import type { OneTimeCode } from '@duckrow/domain/families';
-import { addTime, HOUR, MINUTE } from '@duckrow/domain/time/instants';
+import { addTime, MINUTE } from '@duckrow/domain/time/instants';
 import { transact, type Context } from '../../context';
 import { MissingError } from '../../errors';
 import type { Judge } from '../../middleware/guess-limits';
@@ -9,9 +14,6 @@ import { randomCode } from '../families/families.invites';
 import { hashSecret, startSession } from '../sessions/sessions.service';
 import { deleteSignInCode, findAccount, findSignInCode, saveSignInCode } from './accounts.repository';
 import type { Account } from './accounts.table';
-
-// An offer that was skipped must not wait for whoever picks the phone up next week.
-const TIME_TO_RESET_PASSWORD = HOUR;
 
 /** Makes a single-use code that signs a device in to an account. It cancels the account's last one. */
 export function issueSignInCode({ db, now }: Pick<Context, 'db' | 'now'>, accountId: string): OneTimeCode {

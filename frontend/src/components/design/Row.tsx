@@ -29,12 +29,12 @@ export function Row({
   isStruckThrough = false,
   onPress,
 }: RowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const minWidth = LEAST_ROOM_FOR_WORDS * Math.min(useWindowDimensions().fontScale, 1.5);
   const content = (
     <>
       {leading}
       <View style={styles.middle}>
-        <View style={[styles.words, { flexBasis: LEAST_ROOM_FOR_WORDS * fontScale }]}>
+        <View style={[styles.words, trailing ? { minWidth } : null]}>
           <Text variant="name" style={isStruckThrough && styles.struck}>
             {title}
           </Text>
@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1 },
+  words: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -42,7 +42,7 @@ export function Notice({ message, icon = 'information-circle', tone = 'blue', ac
     );
   }
   return (
-    <View aria-live="polite" style={style}>
+    <View accessible aria-live="polite" style={style}>
       {content}
     </View>
   );

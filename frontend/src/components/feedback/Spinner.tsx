@@ -10,7 +10,7 @@ export function Spinner(): ReactNode {
     <ActivityIndicator
       size="large"
       color={tones.rose.solid}
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       style={{ margin: space.lg }}
     />
   );

@@ -15,7 +15,8 @@ const VERBATIM: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
 const KINDS = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
-  note: { multiline: true, textAlignVertical: 'top' },
+  // iOS keeps the caret above the keyboard only if the screen, and not the box, does the scrolling.
+  note: { multiline: true, scrollEnabled: false, textAlignVertical: 'top' },
   number: { inputMode: 'numeric' },
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   code: { ...VERBATIM, autoCapitalize: 'characters', autoComplete: 'off' },
@@ -83,6 +84,7 @@ export function TextBox({
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
+        submitBehavior={onSubmit && 'submit'}
         onSubmitEditing={() => onSubmit?.()}
         style={[
           styles.input,

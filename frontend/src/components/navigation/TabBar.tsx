@@ -24,7 +24,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               onPress={() => navigation.navigate(route.name)}
               style={styles.tab}
             >
-              <View style={[styles.capsule, focused && styles.focused]}>
+              {/* Android would flatten a capsule without colour away, and bring it back without its corners. */}
+              <View collapsable={false} style={[styles.capsule, focused && styles.focused]}>
                 {tabBarIcon?.({ focused, color, size: 24 })}
                 {tabBarBadge !== undefined && (
                   <View style={styles.badge}>

@@ -1,6 +1,7 @@
 import { HOUR } from '@duckrow/domain/time/instants';
 import { makePhone } from '../../../../test/phone/fake-phone';
 import { bodyOf, familyOfTwo } from '../../../../test/server/people';
+import { selectMayResetPassword } from '../../store/store';
 import { signInWithCode } from '../session/enter';
 import { changePassword } from './change-password';
 
@@ -18,7 +19,15 @@ test('a new password without the old one is offered only once', async () => {
 
   await changePassword(phone.client, { newPassword: 'a new secret' });
 
-  expect(phone.state().mayResetPassword).toBe(false);
+  expect(selectMayResetPassword(phone.state())).toBe(false);
+});
+
+test('the offer outlasts the restart that a change of direction causes', async () => {
+  const { phone } = await signedInByCode();
+
+  await phone.restart();
+
+  expect(selectMayResetPassword(phone.state())).toBe(true);
 });
 
 test('the old password is asked for again once the server wants it', async () => {
@@ -28,5 +37,5 @@ test('the old password is asked for again once the server wants it', async () =>
   const change = changePassword(phone.client, { newPassword: 'a new secret' });
 
   await expect(change).rejects.toMatchObject({ code: 'wrong-password' });
-  expect(phone.state().mayResetPassword).toBe(false);
+  expect(selectMayResetPassword(phone.state())).toBe(false);
 });

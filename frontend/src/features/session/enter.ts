@@ -1,5 +1,11 @@
-import type { CodeSessionGrant, Credentials, SessionGrant } from '@duckrow/domain/accounts';
+import {
+  TIME_TO_RESET_PASSWORD,
+  type CodeSessionGrant,
+  type Credentials,
+  type SessionGrant,
+} from '@duckrow/domain/accounts';
 import type { JoinFamily, MembershipOrNone, NewFamily } from '@duckrow/domain/families';
+import { addTime } from '@duckrow/domain/time/instants';
 import { createApi } from '../../api/api';
 import { codeOf, Failure } from '../../api/failure';
 import type { Client } from '../client';
@@ -18,7 +24,11 @@ async function beginSession(client: Client, token: string): Promise<void> {
 async function authenticate(client: Client, url: string, data: object): Promise<void> {
   const askAsStranger = createApi(client.services.server, null);
   const grant = await askAsStranger<SessionGrant | CodeSessionGrant>({ method: 'POST', url, data });
-  client.store.setState({ mayResetPassword: 'mayResetPassword' in grant && grant.mayResetPassword });
+  if ('mayResetPassword' in grant && grant.mayResetPassword) {
+    await client.note({
+      mayResetPasswordUntil: addTime(client.services.clock.now(), TIME_TO_RESET_PASSWORD),
+    });
+  }
   await beginSession(client, grant.token);
 }
 

@@ -21,11 +21,12 @@ export function CalendarSyncRow(): ReactNode {
     queryKey: ['calendar-stop-reason', isOn],
     queryFn: () => readStopReason(storage),
   });
-  const switching = useAction(async (isWanted: boolean) => {
+  const openSettings = { label: t('common.openSettings'), onPress: useAction(system.openSettings).run };
+
+  async function switchSync(isWanted: boolean): Promise<void> {
     await switchCalendarSync(client, isWanted);
     await refetch();
-  });
-  const openSettings = { label: t('common.openSettings'), onPress: useAction(system.openSettings).run };
+  }
 
   return (
     <View>
@@ -34,7 +35,7 @@ export function CalendarSyncRow(): ReactNode {
         detail={t('calendar.sync.detail')}
         leading={<IconWell icon="calendar" tone="purple" />}
         isOn={isOn}
-        onChange={switching.run}
+        onChange={switchSync}
       />
       {stopReason && (
         <View style={styles.reason}>

@@ -5,6 +5,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { ZoneNotice } from '../../components/feedback/ZoneNotice';
 import { useAppState } from '../../hooks/useAppState';
 import { useServices } from '../../providers/client-context';
+import { selectMayResetPassword } from '../../store/store';
 
 /** Whatever is not as usual on this phone: unsent writes, no connection, no notifications, another time zone. */
 export function HomeNotices(): ReactNode {
@@ -13,7 +14,7 @@ export function HomeNotices(): ReactNode {
   const { system } = useServices();
   const trouble = useAppState((state) => state.notificationTrouble);
   const isOffline = useAppState((state) => state.isOffline);
-  const mayResetPassword = useAppState((state) => state.mayResetPassword);
+  const mayResetPassword = useAppState(selectMayResetPassword);
   const isStalled = useAppState((state) => state.isSendingStalled);
   const refused = useAppState((state) => state.outbox.filter((write) => write.state === 'refused').length);
   const waiting = useAppState((state) => state.outbox.filter((write) => write.state === 'waiting').length);

@@ -8,9 +8,11 @@ export type ProofRoutes = {
   Photo: { path: string; title: string };
 };
 
+const LEAVES_DRAGS_TO_THE_PHOTO = { fullScreenGestureEnabled: false };
+
 export const proofScreens = (
   <>
     <Stack.Screen name="SendProof" component={SendProofScreen} />
-    <Stack.Screen name="Photo" component={PhotoScreen} />
+    <Stack.Screen name="Photo" component={PhotoScreen} options={LEAVES_DRAGS_TO_THE_PHOTO} />
   </>
 );

@@ -32,7 +32,7 @@ export function NotificationSettings(): ReactNode {
   const isParent = useIsParent();
   const areDenied = useAppState((state) => state.notificationTrouble === 'denied');
   const { openExactAlarmSettings } = services.notifications;
-  const edit = useAction((changes: MemberEdit) => outbox.add('editMember', { id: me.id, changes }));
+  const edit = (changes: MemberEdit): Promise<void> => outbox.add('editMember', { id: me.id, changes });
   const leaveApp = useAction((open: () => Promise<void>) => open());
   // Only parents are told when someone joins.
   const topics = NOTIFICATION_TOPICS.filter((topic) => isParent || topic !== 'family');
@@ -65,7 +65,7 @@ export function NotificationSettings(): ReactNode {
             title={t(`settings.topic.${topic}`)}
             leading={<IconWell {...TOPIC_WELLS[topic]} />}
             isOn={!me.mutedTopics.includes(topic)}
-            onChange={() => edit.run({ mutedTopics: toggled(me.mutedTopics, topic) })}
+            onChange={() => edit({ mutedTopics: toggled(me.mutedTopics, topic) })}
           />
         ))}
         {isParent && (
@@ -74,7 +74,7 @@ export function NotificationSettings(): ReactNode {
             detail={t('settings.hearsChildrenDetail')}
             leading={<IconWell icon="notifications" tone="purple" />}
             isOn={me.hearsChildren}
-            onChange={(hearsChildren) => edit.run({ hearsChildren })}
+            onChange={(hearsChildren) => edit({ hearsChildren })}
           />
         )}
       </Card>

@@ -11,11 +11,12 @@ import { useEditor } from '../../components/forms/useEditor';
 import { changePassword } from '../../features/family/change-password';
 import { useAppState } from '../../hooks/useAppState';
 import { useClient } from '../../providers/client-context';
+import { selectMayResetPassword } from '../../store/store';
 
 export function PasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const client = useClient();
-  const needsCurrent = useAppState((state) => !state.mayResetPassword);
+  const needsCurrent = !useAppState(selectMayResetPassword);
   const editor = useEditor({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: needsCurrent ? '' : undefined, newPassword: '' },

@@ -12,6 +12,8 @@ export const system: System = {
   timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
 
+  isActive: () => AppState.currentState !== 'background',
+
   onActiveChange(handler) {
     const subscription = AppState.addEventListener('change', (state) => {
       // iOS is "inactive" under a permission prompt or the control centre, with the app still in front.

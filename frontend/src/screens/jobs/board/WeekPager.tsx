@@ -33,7 +33,7 @@ export function WeekPager({ weekOf, board, onChange }: Props): ReactNode {
         isDisabled={weekOf <= weekAt(createdAt, timezone)}
         onPress={() => onChange(shiftWeek(weekOf, -1))}
       />
-      <View aria-live="polite" style={styles.words}>
+      <View accessible aria-live="polite" style={styles.words}>
         <Text variant="section" role="heading" isCentred>
           {span}
         </Text>

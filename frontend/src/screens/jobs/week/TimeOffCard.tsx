@@ -36,9 +36,8 @@ export function TimeOffCard({ job, week }: { job: Job; week: JobWeek }): ReactNo
   const dayBack = useDayBack(job.id);
   const [isPicking, setIsPicking] = useState(false);
 
-  const excuse = useAction((excused: boolean) =>
-    outbox.add('excuseJobWeek', { id: week.id, jobId: job.id, weekOf: week.weekOf, excused }),
-  );
+  const excuse = (excused: boolean): Promise<void> =>
+    outbox.add('excuseJobWeek', { id: week.id, jobId: job.id, weekOf: week.weekOf, excused });
   const pause = useAction((pausedUntil: PlainDate | null) =>
     outbox.add('editJob', { id: job.id, changes: { pausedUntil } }),
   );
@@ -57,7 +56,7 @@ export function TimeOffCard({ job, week }: { job: Job; week: JobWeek }): ReactNo
             title={t('jobs.week.excuse')}
             detail={t('jobs.week.excuseHint')}
             isOn={week.excused}
-            onChange={excuse.run}
+            onChange={excuse}
           />
         )}
         {dayBack !== null && (
