@@ -8,5 +8,5 @@ export function olderThanPage(
   id: SQLiteColumn,
   { before, beforeId = '' }: HistoryQuery,
 ): SQL {
-  return before ? sql`(${time}, ${id}) < (${before}, ${beforeId})` : isNotNull(time);
+  return before ? sql`${isNotNull(time)} and (${time}, ${id}) < (${before}, ${beforeId})` : isNotNull(time);
 }

@@ -235,7 +235,7 @@ CREATE INDEX `pointEntries_by_family` ON `pointEntries` (`familyId`);--> stateme
 CREATE INDEX `pointEntries_by_competition` ON `pointEntries` (`competitionId`,`receivedAt`,`id`);--> statement-breakpoint
 CREATE INDEX `pointEntries_by_member` ON `pointEntries` (`memberId`,`receivedAt`,`id`);--> statement-breakpoint
 CREATE INDEX `pointEntries_by_logger` ON `pointEntries` (`loggedBy`);--> statement-breakpoint
-CREATE INDEX `pointEntries_by_submission` ON `pointEntries` (`submissionId`);--> statement-breakpoint
+CREATE INDEX `pointEntries_by_submission` ON `pointEntries` (`submissionId`) WHERE "pointEntries"."submissionId" is not null;--> statement-breakpoint
 CREATE TABLE `pushAddresses` (
 	`sessionId` text PRIMARY KEY NOT NULL,
 	`token` text NOT NULL,
@@ -313,9 +313,9 @@ CREATE TABLE `submissions` (
 CREATE INDEX `submissions_by_item` ON `submissions` (`itemId`,`weekOf`,`tryNumber`);--> statement-breakpoint
 CREATE INDEX `submissions_by_status` ON `submissions` (`familyId`,`status`,`reviewedAt`);--> statement-breakpoint
 CREATE INDEX `submissions_by_child` ON `submissions` (`childId`,`photoPath`);--> statement-breakpoint
-CREATE INDEX `submissions_by_child_status` ON `submissions` (`familyId`,`childId`,`status`,`reviewedAt`);--> statement-breakpoint
 CREATE INDEX `submissions_by_sender` ON `submissions` (`sentBy`);--> statement-breakpoint
-CREATE INDEX `submissions_by_reviewer` ON `submissions` (`reviewedBy`);--> statement-breakpoint
+CREATE INDEX `submissions_by_child_verdict` ON `submissions` (`familyId`,`childId`,`status`,`reviewedAt`) WHERE "submissions"."reviewedAt" is not null;--> statement-breakpoint
+CREATE INDEX `submissions_by_reviewer` ON `submissions` (`reviewedBy`) WHERE "submissions"."reviewedBy" is not null;--> statement-breakpoint
 CREATE TABLE `appliedEdits` (
 	`memberId` text NOT NULL,
 	`key` text NOT NULL,

@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { competitions } from '../competitions/competitions.table';
 import { familyColumn } from '../families/families.table';
@@ -29,6 +30,6 @@ export const pointEntries = sqliteTable(
     index('pointEntries_by_competition').on(table.competitionId, table.receivedAt, table.id),
     index('pointEntries_by_member').on(table.memberId, table.receivedAt, table.id),
     index('pointEntries_by_logger').on(table.loggedBy),
-    index('pointEntries_by_submission').on(table.submissionId),
+    index('pointEntries_by_submission').on(table.submissionId).where(isNotNull(table.submissionId)),
   ],
 );

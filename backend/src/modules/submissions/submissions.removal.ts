@@ -1,13 +1,14 @@
 import type { Submission } from '@duckrow/domain/submissions';
 import type { FamilyScope } from '../../context';
 import { releaseMedia } from '../media/media.service';
+import { logChange } from '../sync/sync.repository';
 import {
   deleteSubmissionRow,
   listSubmissionsOfChild,
   listSubmissionsOfItem,
   listSubmissionsReviewedBy,
   listSubmissionsSentBy,
-  saveSubmission,
+  submissionVisibility,
 } from './submissions.repository';
 
 function deleteWithPhotos(scope: FamilyScope, tries: Submission[]): void {
@@ -23,8 +24,10 @@ export function deleteTriesOfItem(scope: FamilyScope, itemId: string): void {
 
 export function forgetMemberInSubmissions(scope: FamilyScope, memberId: string): void {
   deleteWithPhotos(scope, listSubmissionsOfChild(scope.db, memberId));
-  for (const sent of listSubmissionsSentBy(scope.db, memberId))
-    saveSubmission(scope, { ...sent, sentBy: null });
-  for (const reviewed of listSubmissionsReviewedBy(scope.db, memberId))
-    saveSubmission(scope, { ...reviewed, reviewedBy: null });
+  // The foreign keys take the member off these, and phones have to hear of it.
+  const handled = [
+    ...listSubmissionsSentBy(scope.db, memberId),
+    ...listSubmissionsReviewedBy(scope.db, memberId),
+  ];
+  for (const submission of handled) logChange(scope, submissionVisibility, submission);
 }

@@ -16,7 +16,14 @@ export const listSubmissionsOfItem = selectAllBy(submissions, submissions.itemId
 export const listSubmissionsOfChild = selectAllBy(submissions, submissions.childId);
 export const listSubmissionsSentBy = selectAllBy(submissions, submissions.sentBy);
 export const listSubmissionsReviewedBy = selectAllBy(submissions, submissions.reviewedBy);
-const upsertSubmission = upsertInto(submissions, ['childId', 'itemId', 'weekOf', 'tryNumber', 'photoPath']);
+const upsertSubmission = upsertInto(submissions, [
+  'childId',
+  'itemId',
+  'weekOf',
+  'tryNumber',
+  'photoPath',
+  'sentBy',
+]);
 const deleteById = deleteFrom(submissions);
 
 export const submissionVisibility: Visibility<Submission> = {

@@ -1,4 +1,5 @@
 import type { Submission, SubmissionKind } from '@duckrow/domain/submissions';
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { familyColumn } from '../families/families.table';
 import { actorColumn, ownerColumn } from '../members/members.table';
@@ -27,9 +28,12 @@ export const submissions = sqliteTable(
     index('submissions_by_item').on(table.itemId, table.weekOf, table.tryNumber),
     index('submissions_by_status').on(table.familyId, table.status, table.reviewedAt),
     index('submissions_by_child').on(table.childId, table.photoPath),
-    index('submissions_by_child_status').on(table.familyId, table.childId, table.status, table.reviewedAt),
     index('submissions_by_sender').on(table.sentBy),
-    index('submissions_by_reviewer').on(table.reviewedBy),
+    // These two leave out what still waits, so that a verdict has fewer pages to flush.
+    index('submissions_by_child_verdict')
+      .on(table.familyId, table.childId, table.status, table.reviewedAt)
+      .where(isNotNull(table.reviewedAt)),
+    index('submissions_by_reviewer').on(table.reviewedBy).where(isNotNull(table.reviewedBy)),
   ],
 );
 
