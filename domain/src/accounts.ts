@@ -12,6 +12,7 @@ export const SIGN_IN_CODE_MINUTES = 15;
 export const TIME_TO_RESET_PASSWORD = HOUR;
 
 export const accountErrors = {
+  'last-parent': 'No other parent is left, so this would delete the family.',
   'wrong-credentials': 'The e-mail address or the password is wrong.',
   'email-taken': 'An account with this e-mail address exists already.',
   'wrong-password': 'The current password is wrong.',
@@ -50,3 +51,6 @@ export interface CodeSessionGrant extends SessionGrant {
   /** Whether this device may now, once, set a new password without the old one. */
   mayResetPassword: boolean;
 }
+
+/** `keepFamily` is for a caller who has confirmed only their own deletion. */
+export const deletionQuerySchema = z.object({ keepFamily: z.stringbool().default(false) });

@@ -17,3 +17,15 @@ export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) =
   }
   return groups;
 }
+
+/** Items in rows of a fixed length. The last row is padded, so that its tiles are as wide as the others. */
+export function inRows<Item>(items: Item[], columns: number): (Item | undefined)[][] {
+  return Array.from({ length: Math.ceil(items.length / columns) }, (_row, row) =>
+    Array.from({ length: columns }, (_cell, column) => items[row * columns + column]),
+  );
+}
+
+/** Whether two lists without repeats hold the same items, in any order. */
+export function haveSameItems<Item>(one: readonly Item[], other: readonly Item[]): boolean {
+  return one.length === other.length && one.every((item) => other.includes(item));
+}

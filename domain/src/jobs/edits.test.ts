@@ -12,9 +12,19 @@ import {
   withExcuse,
   withTry,
 } from '../../../test/factories/rotas';
-import { leaveTurns } from './edits';
+import { leaveJobTo } from './edits';
 
 const TUESDAY_NEXT_WEEK = '2027-01-12T09:00Z';
+
+function leaveTurns(rota, childId, now) {
+  const [job] = rota.jobs;
+  return leaveJobTo(
+    rota,
+    job,
+    job.childIds.filter((id) => id !== childId),
+    now,
+  );
+}
 
 describe('an edit', () => {
   test('changes this week', () => {
@@ -90,7 +100,7 @@ describe('a change of turns', () => {
   test('the week of a child who leaves passes to the next in line', () => {
     const before = makeRota({ childId: 'leo', childIds: ['mia', 'leo', 'ava'] });
 
-    const rota = withChange(before, leaveTurns(before, before.jobs[0], 'leo', THURSDAY));
+    const rota = withChange(before, leaveTurns(before, 'leo', THURSDAY));
 
     expect(turnsOf(rota)).toEqual(['ava', 'mia', 'ava', 'mia']);
   });
@@ -98,7 +108,7 @@ describe('a change of turns', () => {
   test('nobody inherits an overdue week from a child who leaves', () => {
     const before = sharedRota();
 
-    const rota = withChange(before, leaveTurns(before, before.jobs[0], 'mia', at('2027-01-10T09:00Z')));
+    const rota = withChange(before, leaveTurns(before, 'mia', at('2027-01-10T09:00Z')));
 
     expect(weekIn(asSeenBy(rota, 'leo'))).toBeUndefined();
   });

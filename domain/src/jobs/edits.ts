@@ -3,7 +3,7 @@ import { sortBy } from '../lists';
 import type { Origin } from '../records';
 import type { PlainDate } from '../time/dates';
 import type { Instant } from '../time/instants';
-import type { Job, JobEdit, JobWeek, NewJob } from './jobs';
+import type { Job, JobEdit, JobTiming, JobWeek, NewJob } from './jobs';
 import { shiftWeek, weekAt } from './mondays';
 import { planWeek, startingWeek } from './plan';
 import { recentWeeks, type Rota } from './rota';
@@ -38,11 +38,18 @@ function isFixed(week: JobWeek, now: Instant): boolean {
   return week.status !== 'open' || (week.paused && week.dueAt < now);
 }
 
-function newPlanFrom(job: Job, lastFixed: JobWeek | undefined, now: Instant, zone: string): PlainDate {
+function newPlanFrom(
+  job: Job,
+  timing: JobTiming,
+  lastFixed: JobWeek | undefined,
+  now: Instant,
+  zone: string,
+): PlainDate {
   if (lastFixed) return shiftWeek(lastFixed.weekOf, 1);
   const thisWeek = weekAt(now, zone);
-  const hasStarted = job.planFrom <= thisWeek;
-  return hasStarted ? thisWeek : startingWeek(job, now, zone);
+  if (job.planFrom <= thisWeek) return thisWeek;
+  const isMoved = timing.weekday !== job.weekday || timing.dueTime !== job.dueTime;
+  return isMoved ? startingWeek(timing, now, zone) : job.planFrom;
 }
 
 /** A stored week under a changed plan. An excuse is for one child, and does not pass to another. */
@@ -70,7 +77,7 @@ function changePlan(
   );
   const lastFixed = ahead.filter(staysAsItIs).at(-1);
 
-  const planFrom = newPlanFrom({ ...before, ...details }, lastFixed, now, rota.zone);
+  const planFrom = newPlanFrom(before, { ...before, ...details }, lastFixed, now, rota.zone);
   const turns = turnsAfterEdit(before, { childId, childIds }, planFrom, lastFixed);
   const job = { ...before, ...details, ...turns, planFrom };
 
@@ -88,9 +95,8 @@ export function applyJobEdit(rota: Rota, job: Job, edit: JobEdit, now: Instant):
   return changePlan(rota, job, edit, now, (week) => isFixed(week, now));
 }
 
-/** Takes a child out of a shared job. Their week passes to the next child, unless it is overdue already. */
-export function leaveTurns(rota: Rota, job: Job, childId: string, now: Instant): JobChange {
-  const childIds = job.childIds.filter((id) => id !== childId);
-  const isLeftOverdue = (week: JobWeek): boolean => week.childId === childId && week.dueAt < now;
+/** A child has left the family. Their week passes to the next of these children, unless it is overdue already. */
+export function leaveJobTo(rota: Rota, job: Job, childIds: string[], now: Instant): JobChange {
+  const isLeftOverdue = (week: JobWeek): boolean => !childIds.includes(week.childId) && week.dueAt < now;
   return changePlan(rota, job, { childIds }, now, (week) => isFixed(week, now) || isLeftOverdue(week));
 }

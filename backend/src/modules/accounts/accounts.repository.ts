@@ -1,6 +1,4 @@
-import { eq } from 'drizzle-orm';
-import type { Db } from '../../db/connection';
-import { selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, selectOneBy, upsertInto } from '../../db/statements';
 import { accounts, signInCodes } from './accounts.table';
 
 export const findAccount = selectOneBy(accounts, accounts.id);
@@ -10,10 +8,6 @@ export const findSignInCode = selectOneBy(signInCodes, signInCodes.codeHash);
 export const saveSignInCode = upsertInto(signInCodes);
 
 /** The account's sessions, push addresses and sign-in code go with it. */
-export function deleteAccountRow(db: Db, id: string): void {
-  db.delete(accounts).where(eq(accounts.id, id)).run();
-}
+export const deleteAccountRow = deleteFrom(accounts);
 
-export function deleteSignInCode(db: Db, accountId: string): void {
-  db.delete(signInCodes).where(eq(signInCodes.id, accountId)).run();
-}
+export const deleteSignInCode = deleteFrom(signInCodes);

@@ -1,4 +1,10 @@
-import { codeSignInSchema, passwordChangeSchema, signInSchema, signUpSchema } from '@duckrow/domain/accounts';
+import {
+  codeSignInSchema,
+  deletionQuerySchema,
+  passwordChangeSchema,
+  signInSchema,
+  signUpSchema,
+} from '@duckrow/domain/accounts';
 import { Router } from 'express';
 import { asAccount, callerOf } from '../../middleware/caller';
 import { codeJudge, passwordJudge } from '../../middleware/guess-limits';
@@ -32,7 +38,10 @@ authRoutes.post('/logout', accountRoute(signOut));
 export const meRoutes = Router();
 
 meRoutes.get('/', accountRoute(describeMembership));
-meRoutes.delete('/', accountRoute(deleteOwnData));
+meRoutes.delete(
+  '/',
+  accountRoute((context, { query }) => deleteOwnData(context, deletionQuerySchema.parse(query).keepFamily)),
+);
 
 meRoutes.post('/password', async (request, response) => {
   const { session } = callerOf(request);

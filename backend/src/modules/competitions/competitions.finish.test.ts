@@ -11,6 +11,7 @@ import {
   withdraw,
   wonRace,
 } from '../../../../test/factories/competitions';
+import { moveFamily } from '../../../../test/factories/jobs';
 import { bodyOf } from '../../../../test/server/people';
 
 async function resultsPushedTo(person) {
@@ -166,4 +167,12 @@ describe('after downtime over the end', () => {
 
     expect(await resultsPushedTo(child)).toHaveLength(1);
   });
+});
+
+test('a competition keeps its last day when the family moves to another zone', async () => {
+  const { parent, competition } = await raceWithEntry({ ...MOST_POINTS, endsAt: '2027-01-10T23:59:59.999Z' });
+
+  await moveFamily(parent, 'Europe/Paris');
+
+  expect((await readCompetition(parent, competition)).endsAt).toBe('2027-01-10T22:59:59.999Z');
 });

@@ -1,4 +1,5 @@
 import type { Competition } from '@duckrow/domain/competitions/competitions';
+import { endDateOf, endsAtFor } from '@duckrow/domain/competitions/end-dates';
 import { leaderIdsOf } from '@duckrow/domain/competitions/standings';
 import type { Instant } from '@duckrow/domain/time/instants';
 import type { FamilyScope } from '../../context';
@@ -41,4 +42,15 @@ export function finishDueCompetitions(scope: FamilyScope): void {
     if (endsAt <= scope.now) finishCompetition(scope, competition, leaderIdsOf(competition), endsAt);
     else settleNoLaterThan(scope, endsAt);
   }
+}
+
+/** A competition that ends with its last day keeps that day when the family's zone changes. */
+export function moveCompetitionsToNewZone(scope: FamilyScope, oldZone: string): void {
+  for (const competition of listActiveCompetitions(scope)) {
+    const lastDay = endDateOf(competition, oldZone);
+    if (lastDay && competition.endsAt === endsAtFor(lastDay, oldZone)) {
+      saveCompetition(scope, { ...competition, endsAt: endsAtFor(lastDay, scope.family.timezone) });
+    }
+  }
+  finishDueCompetitions(scope);
 }

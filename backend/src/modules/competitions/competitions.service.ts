@@ -7,6 +7,7 @@ import {
   type CompetitionEdit,
   type NewCompetition,
 } from '@duckrow/domain/competitions/competitions';
+import { haveSameItems } from '@duckrow/domain/lists';
 import type { FamilyContext } from '../../context';
 import { InvalidError, RuleError } from '../../errors';
 import { settleNoLaterThan } from '../alarms/alarms.repository';
@@ -22,10 +23,7 @@ function scheduleFinish(context: FamilyContext, { endsAt }: Competition): void {
 }
 
 function haveSameParticipants(a: Competition, b: Competition): boolean {
-  return (
-    a.participantIds.length === b.participantIds.length &&
-    a.participantIds.every((id) => b.participantIds.includes(id))
-  );
+  return haveSameItems(a.participantIds, b.participantIds);
 }
 
 function haveSameTerms(a: Competition, b: Competition): boolean {

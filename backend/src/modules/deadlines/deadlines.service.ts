@@ -10,7 +10,7 @@ import {
 import type { FamilyContext, FamilyScope } from '../../context';
 import { InvalidError, NoRightError } from '../../errors';
 import { requireChildOfFamily, requireParent } from '../members/members.guards';
-import { askToReschedule } from '../reminders/reminders.reschedule';
+import { askToReschedule } from '../push/push.reschedule';
 import { requireVisible } from '../sync/sync.source';
 import {
   deadlineSource,

@@ -1,4 +1,4 @@
-import type { Member } from '@duckrow/domain/members';
+import type { Competition } from '@duckrow/domain/competitions/competitions';
 import { eq } from 'drizzle-orm';
 import type { FamilyScope } from '../../context';
 import type { Db } from '../../db/connection';
@@ -14,8 +14,8 @@ function hasBeenDeleted(db: Db, recordId: string): boolean {
   return change !== undefined && !SOURCES[change.collection].find(db, recordId);
 }
 
-/** While a gateway is down, pushes wait for the rest of the family with the member's name and titles in them. */
-export function dropPushesAbout({ db, family }: FamilyScope, deletedMember: Member): void {
+/** While a gateway is down, pushes wait for the rest of the family with a deleted member's name and titles in them. */
+export function dropPushesAboutMember({ db, family }: FamilyScope, theirWins: Competition[]): void {
   const waiting = db
     .select({ id: pushQueue.id, alert: pushQueue.alert })
     .from(members)
@@ -26,7 +26,7 @@ export function dropPushesAbout({ db, family }: FamilyScope, deletedMember: Memb
 
   for (const { id, alert } of waiting) {
     if (!alert) continue;
-    if (alert.title.includes(deletedMember.displayName) || hasBeenDeleted(db, alert.link.id))
+    if (theirWins.some((win) => win.id === alert.link.id) || hasBeenDeleted(db, alert.link.id))
       deletePush(db, id);
   }
 }

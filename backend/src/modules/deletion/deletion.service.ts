@@ -1,10 +1,11 @@
 import { mayRemove, type Member } from '@duckrow/domain/members';
 import type { AccountContext, Context, FamilyContext } from '../../context';
-import { NoRightError } from '../../errors';
+import { NoRightError, RuleError } from '../../errors';
 import { deleteAccountRow, deleteSignInCode } from '../accounts/accounts.repository';
 import { forgetMemberInAchievements } from '../achievements/achievements.service';
 import { forgetMemberInBooks } from '../books/books.service';
 import { forgetMemberInCompetitions } from '../competitions/competitions.removal';
+import { listCompetitions } from '../competitions/competitions.repository';
 import { forgetMemberInDeadlines } from '../deadlines/deadlines.service';
 import { renewFamilyCode } from '../families/families.invites';
 import { deleteFamilyRow, deleteParentInvite } from '../families/families.repository';
@@ -12,14 +13,14 @@ import { forgetMemberInJobs } from '../jobs/jobs.removal';
 import { forgetMemberInMedia } from '../media/media.service';
 import { requireParent } from '../members/members.guards';
 import { deleteMemberRow, listMembers, listParents, memberSource } from '../members/members.repository';
-import { askToReschedule } from '../reminders/reminders.reschedule';
+import { askToReschedule } from '../push/push.reschedule';
 import { forgetMemberInReminders } from '../reminders/reminders.service';
 import { recheckWaitingDevices } from '../sessions/sessions.service';
 import { forgetMemberInSubmissions } from '../submissions/submissions.removal';
 import { requireVisible } from '../sync/sync.source';
 import { forgetMemberInTasks } from '../tasks/tasks.service';
 import { forgetMemberInTimetable } from '../timetable/timetable.service';
-import { dropPushesAbout } from './deletion.pushes';
+import { dropPushesAboutMember } from './deletion.pushes';
 
 /** Cascades alone would leave the files on disk and tell no phone, so each module deletes its own. */
 const FORGET_STEPS = [
@@ -36,11 +37,12 @@ const FORGET_STEPS = [
 ];
 
 function deleteMember(context: FamilyContext, member: Member): void {
+  const wins = listCompetitions(context).filter(({ winnerIds }) => winnerIds.includes(member.id));
   askToReschedule(context, [member.id]);
   for (const forget of FORGET_STEPS) forget(context, member.id);
   deleteMemberRow(context, member.id);
   deleteAccountRow(context.db, member.authUserId);
-  dropPushesAbout(context, member);
+  dropPushesAboutMember(context, wins);
 }
 
 function deleteFamily(context: FamilyContext): void {
@@ -52,9 +54,10 @@ function deleteFamily(context: FamilyContext): void {
   context.afterCommit((runtime) => runtime.mediaFolder.removeFamily(family.id));
 }
 
-function leaveFamily(context: FamilyContext): void {
+function leaveFamily(context: FamilyContext, keepFamily: boolean): void {
   const aParentStays = listParents(context).some((parent) => parent.id !== context.member.id);
   if (aParentStays) deleteMember(context, context.member);
+  else if (keepFamily) throw new RuleError('last-parent');
   else deleteFamily(context);
 }
 
@@ -63,9 +66,9 @@ function emptyWriteAheadLog({ afterCommit }: Context): void {
   afterCommit(({ db }) => db.$client.pragma('wal_checkpoint(TRUNCATE)'));
 }
 
-export function deleteOwnData(context: AccountContext): void {
+export function deleteOwnData(context: AccountContext, keepFamily: boolean): void {
   const { db, session, member, family } = context;
-  if (member && family) leaveFamily({ ...context, member, family });
+  if (member && family) leaveFamily({ ...context, member, family }, keepFamily);
   else deleteAccountRow(db, session.accountId);
   emptyWriteAheadLog(context);
 }

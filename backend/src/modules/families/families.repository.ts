@@ -1,9 +1,7 @@
 import type { Family } from '@duckrow/domain/families';
 import type { Member } from '@duckrow/domain/members';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Db } from '../../db/connection';
-import { selectOneBy, upsertInto } from '../../db/statements';
+import { deleteFrom, selectOneBy, upsertInto } from '../../db/statements';
 import { logChange } from '../sync/sync.repository';
 import type { RecordSource } from '../sync/sync.source';
 import { families, parentInvites } from './families.table';
@@ -32,11 +30,7 @@ export function saveFamily(context: Context, family: Family): Family {
   return family;
 }
 
-export function deleteParentInvite(db: Db, familyId: string): void {
-  db.delete(parentInvites).where(eq(parentInvites.id, familyId)).run();
-}
+export const deleteParentInvite = deleteFrom(parentInvites);
 
 /** Every row that belongs to the family goes with it. */
-export function deleteFamilyRow(db: Db, id: string): void {
-  db.delete(families).where(eq(families.id, id)).run();
-}
+export const deleteFamilyRow = deleteFrom(families);

@@ -3,6 +3,7 @@ import type { Family, FamilyEdit, JoinFamily, MembershipOrNone, NewFamily } from
 import { buildMember, type Member, type Profile, type Role } from '@duckrow/domain/members';
 import type { AccountContext, FamilyContext } from '../../context';
 import { MissingError, NoRightError, RuleError } from '../../errors';
+import { moveCompetitionsToNewZone } from '../competitions/competitions.finish';
 import { moveJobsToNewZone } from '../jobs/jobs.settle';
 import { requireParent } from '../members/members.guards';
 import { listMembers, listParents } from '../members/members.repository';
@@ -72,6 +73,7 @@ export function editFamily(context: FamilyContext, id: string, edit: FamilyEdit)
   const family = saveFamily(context, { ...context.family, ...edit });
   if (family.timezone !== context.family.timezone) {
     moveJobsToNewZone({ ...context, family });
+    moveCompetitionsToNewZone({ ...context, family }, context.family.timezone);
     // Every phone has scheduled its reminders by the old zone.
     queueSilentPush(context, listMembers(context));
   }

@@ -122,3 +122,13 @@ test.each([
 
   expect((await sendJobProof(child, job, { weekOf })).body.error.code).toBe(code);
 });
+
+test('a photo wakes the closed app of a parent who hears the child’s warnings', async () => {
+  const { server, parent, child, job } = await childWithJob();
+  await parent.patch(`/members/${parent.id}`, { hearsChildren: true });
+
+  await sendJobProof(child, job);
+
+  await server.runFor(0);
+  expect(server.runtime.pushSender.sentTo(parent.pushToken).map(({ alert }) => alert)).toContain(null);
+});

@@ -4,6 +4,7 @@ import { wantsProof, type ProofSubject } from '@duckrow/domain/submissions';
 import type { FamilyScope } from '../../context';
 import { MissingError, NoRightError } from '../../errors';
 import { jobWeekSource, saveJobWeek } from '../job-weeks/job-weeks.repository';
+import { askToReschedule } from '../push/push.reschedule';
 import type { ProofOpener, Reviewable } from '../submissions/submissions.reviewable';
 import { findChange } from '../sync/sync.repository';
 import { isInAudience } from '../sync/sync.source';
@@ -33,7 +34,10 @@ export const reviewableJob: Reviewable = {
   titleOf: (scope, submission) => weekOfProof(scope, submission).title,
 
   follow(scope, submission) {
-    saveJobWeek(scope, applyTryToWeek(weekOfProof(scope, submission), submission));
+    const week = weekOfProof(scope, submission);
+    saveJobWeek(scope, applyTryToWeek(week, submission));
+    const cancelsWarning = week.status === 'open' && week.warnAt > scope.now;
+    if (cancelsWarning) askToReschedule(scope, [week.childId]);
   },
 
   listCurrent: (scope) =>

@@ -1,4 +1,4 @@
-import { leaveTurns } from '@duckrow/domain/jobs/edits';
+import { leaveJobTo } from '@duckrow/domain/jobs/edits';
 import type { Job } from '@duckrow/domain/jobs/jobs';
 import type { FamilyContext, FamilyScope } from '../../context';
 import { deleteJobWeekRow, listWeeksOfChild, listWeeksOfJob } from '../job-weeks/job-weeks.repository';
@@ -22,12 +22,23 @@ export function deleteJob(context: FamilyContext, id: string): void {
   deleteWithWeeks(context, requireVisible(context, jobSource, id));
 }
 
+/** Who carries a job on: the others in the turns or else, so that their weeks and photos stay, whoever had it before. */
+function successorsOf({ db }: FamilyScope, job: Job, leaverId: string): string[] {
+  const isOther = (childId: string): boolean => childId !== leaverId;
+  if (job.childIds.length > 1) return job.childIds.filter(isOther);
+  return listWeeksOfJob(db, job.id)
+    .map((week) => week.childId)
+    .filter(isOther)
+    .slice(-1);
+}
+
 /** The child leaves the turns, and a job goes only when nobody remains. Their photos go with their submissions. */
 export function forgetMemberInJobs(scope: FamilyScope, memberId: string): void {
   const rota = loadRota(scope);
   for (const job of rota.jobs.filter(({ childIds }) => childIds.includes(memberId))) {
-    if (job.childIds.length === 1) deleteWithWeeks(scope, job);
-    else saveJobChange(scope, job, leaveTurns(rota, job, memberId, scope.now));
+    const successors = successorsOf(scope, job, memberId);
+    if (successors.length === 0) deleteWithWeeks(scope, job);
+    else saveJobChange(scope, job, leaveJobTo(rota, job, successors, scope.now));
   }
   for (const week of listWeeksOfChild(scope.db, memberId)) deleteJobWeekRow(scope, week.id);
 }

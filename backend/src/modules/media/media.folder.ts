@@ -3,7 +3,7 @@ import { mkdir, open, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { idField } from '@duckrow/domain/fields';
 
-export interface StoredFile {
+interface StoredFile {
   name: string;
   bytes: Buffer;
 }

@@ -21,7 +21,7 @@ const oneAtATime = pLimit(1);
 sharp.concurrency(1);
 sharp.cache(false);
 
-export interface CleanFile {
+interface CleanFile {
   kind: MediaKind;
   extension: string;
   bytes: Buffer;

@@ -11,7 +11,7 @@ import {
 } from './media.repository';
 import type { Upload } from './media.table';
 
-export interface MediaOwner {
+interface MediaOwner {
   collection: CollectionName;
   recordId: string;
 }

@@ -8,7 +8,7 @@ import { writePush, type PushText } from './push.texts';
 
 const SILENT_PUSH_GAP = MINUTE;
 
-export interface Announcement {
+interface Announcement {
   topic: NotificationTopic;
   text: PushText;
   values: Record<string, string>;
@@ -46,8 +46,9 @@ function nextSilentPushAt({ silentPushAt }: Device, now: Instant): Instant {
  * Asks the recipients' closed apps to sync, so that their scheduled notifications catch up. Phones ration
  * silent pushes, so a device's first goes at once and all others in that minute go as one at its end.
  */
-export function queueSilentPush(context: Context, recipients: Member[]): void {
+export function queueSilentPush(context: Context, recipients: Member[], exceptSessionId?: string): void {
   for (const device of recipients.flatMap((member) => listReachableDevices(context.db, member.authUserId))) {
+    if (device.sessionId === exceptSessionId) continue;
     const dueAt = nextSilentPushAt(device, context.now);
     replaceSilentPush(context, device.sessionId, dueAt);
     noteSilentPush(context.db, device.sessionId, dueAt);

@@ -11,9 +11,9 @@ import { InvalidError } from '../../errors';
 import { attachMedia, releaseMedia } from '../media/media.service';
 import { requireParent } from '../members/members.guards';
 import { memberSource } from '../members/members.repository';
+import { askToReschedule } from '../push/push.reschedule';
 import { requireVisible } from '../sync/sync.source';
 import { deleteReminderRow, listRemindersFor, reminderSource, saveReminder } from './reminders.repository';
-import { askToReschedule } from './reminders.reschedule';
 
 function attachClip(context: FamilyContext, { id, audioPath }: Reminder): void {
   if (audioPath) attachMedia(context, audioPath, 'clip', { collection: 'reminders', recordId: id });

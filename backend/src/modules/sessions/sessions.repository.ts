@@ -1,7 +1,7 @@
 import type { Instant } from '@duckrow/domain/time/instants';
 import { and, eq, lt, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connection';
-import { prepared, upsertInto } from '../../db/statements';
+import { deleteFrom, prepared, upsertInto } from '../../db/statements';
 import { alarms } from '../alarms/alarms.table';
 import { families } from '../families/families.table';
 import { members } from '../members/members.table';
@@ -21,9 +21,7 @@ export const selectCaller = prepared((db) =>
     .prepare(),
 );
 
-export function deleteSession(db: Db, id: string): void {
-  db.delete(sessions).where(eq(sessions.id, id)).run();
-}
+export const deleteSession = deleteFrom(sessions);
 
 export function deleteSessionsOfAccount(db: Db, accountId: string): void {
   db.delete(sessions).where(eq(sessions.accountId, accountId)).run();

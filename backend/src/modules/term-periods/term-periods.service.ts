@@ -10,7 +10,7 @@ import type { FamilyContext } from '../../context';
 import { InvalidError } from '../../errors';
 import { requireParent } from '../members/members.guards';
 import { listMembers } from '../members/members.repository';
-import { askToReschedule } from '../reminders/reminders.reschedule';
+import { askToReschedule } from '../push/push.reschedule';
 import { requireVisible } from '../sync/sync.source';
 import { deletePeriodRow, savePeriod, termPeriodSource } from './term-periods.repository';
 

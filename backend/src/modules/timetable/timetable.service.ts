@@ -11,7 +11,7 @@ import {
 import type { FamilyContext, FamilyScope } from '../../context';
 import { RuleError } from '../../errors';
 import { requireChildOfFamily, requireParent } from '../members/members.guards';
-import { askToReschedule } from '../reminders/reminders.reschedule';
+import { askToReschedule } from '../push/push.reschedule';
 import { requireVisible } from '../sync/sync.source';
 import {
   deleteTimetableDayRow,

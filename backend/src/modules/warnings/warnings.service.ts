@@ -6,8 +6,9 @@ import type { FamilyContext, FamilyScope } from '../../context';
 import { InvalidError } from '../../errors';
 import { settleNoLaterThan } from '../alarms/alarms.repository';
 import { loadRota } from '../jobs/jobs.rota';
-import { findMember, listMembers } from '../members/members.repository';
-import { queuePush, queueSilentPush } from '../push/push.service';
+import { findMember } from '../members/members.repository';
+import { askToReschedule } from '../push/push.reschedule';
+import { queuePush } from '../push/push.service';
 import { parseCursor } from '../sync/sync.cursor';
 import { findChange } from '../sync/sync.repository';
 import {
@@ -36,10 +37,7 @@ export function noteSchedule({ db, session }: FamilyContext, report: ScheduleRep
 
 /** After a change to these children's warnings, has the server and every phone that rings them plan again. */
 export function replanWarnings(scope: FamilyScope, childIds: string[]): void {
-  const listeners = listMembers(scope).filter((member) =>
-    member.role === 'parent' ? member.hearsChildren : childIds.includes(member.id),
-  );
-  queueSilentPush(scope, listeners);
+  askToReschedule(scope, childIds);
   settleNoLaterThan(scope, scope.now);
 }
 

@@ -95,7 +95,7 @@ test('the rows of a month start on Monday', () => {
   const rows = toWeekRows(JANUARY, daysOf({})).map((row) => row.map(numberOf));
 
   expect([rows[0], rows.at(-1)]).toEqual([
-    [null, null, null, null, 1, 2, 3],
+    [undefined, undefined, undefined, undefined, 1, 2, 3],
     [25, 26, 27, 28, 29, 30, 31],
   ]);
 });

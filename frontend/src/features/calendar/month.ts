@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from '@duckrow/domain/lists';
+import { groupBy, inRows, sortBy } from '@duckrow/domain/lists';
 import { datesFrom, daysBetween, shiftDate, weekdayOf, type PlainDate } from '@duckrow/domain/time/dates';
 import type { Viewpoint } from '../mirrors/viewpoint';
 import { listDatedEntries } from './dated-entries';
@@ -61,10 +61,8 @@ export function countOn({ periods, entries }: CalendarDay): number {
   return periods.length + entries.length;
 }
 
-/** Rows of seven from Monday, with null where a row reaches into another month. */
-export function toWeekRows(month: PlainDate, days: CalendarDay[]): (CalendarDay | null)[][] {
-  const blanks = weekdayOf(month) - 1;
-  return Array.from({ length: Math.ceil((blanks + days.length) / 7) }, (_, row) =>
-    Array.from({ length: 7 }, (_, column) => days[row * 7 + column - blanks] ?? null),
-  );
+/** Rows of seven from Monday, with gaps where a row reaches into another month. */
+export function toWeekRows(month: PlainDate, days: CalendarDay[]): (CalendarDay | undefined)[][] {
+  const gaps = Array.from({ length: weekdayOf(month) - 1 }, () => undefined);
+  return inRows([...gaps, ...days], 7);
 }

@@ -1,16 +1,17 @@
 import { firstCachedWeek } from '@duckrow/domain/jobs/mondays';
-import { buildRota, listWeeks } from '@duckrow/domain/jobs/rota';
+import { listWeeks } from '@duckrow/domain/jobs/rota';
 import { toSchoolDate, type SchoolDate } from '@duckrow/domain/periods';
 import { reminderFiresOn } from '@duckrow/domain/reminders';
 import { datesFrom, daysBetween, mondayOf } from '@duckrow/domain/time/dates';
 import { dateAt, instantAt } from '@duckrow/domain/time/zones';
 import { needsBagOn } from '@duckrow/domain/timetable';
 import { listRecords } from '../../store/records';
+import { rotaOf } from '../jobs/rota-of';
 import type { Viewpoint } from '../mirrors/viewpoint';
 import { allDay, overlaps, timedAt, type CalendarEntry, type DayRange } from './entry';
 
 function jobEntries({ records, me, zone, now }: Viewpoint, range: DayRange): CalendarEntry[] {
-  const rota = buildRota(listRecords(records, 'jobs'), listRecords(records, 'jobWeeks'), zone, me);
+  const rota = rotaOf(records, zone, me);
   // The phone does not hold earlier weeks, so the rota would take them all for missed.
   const firstKnownWeek = firstCachedWeek(now, zone);
   return listWeeks(rota, mondayOf(range.firstDay), mondayOf(range.lastDay))

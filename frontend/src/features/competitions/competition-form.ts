@@ -8,6 +8,7 @@ import {
 } from '@duckrow/domain/competitions/competitions';
 import { endDateOf, endsAtFor, rematchEndDate } from '@duckrow/domain/competitions/end-dates';
 import { refusal } from '@duckrow/domain/fields';
+import { haveSameItems } from '@duckrow/domain/lists';
 import type { Member } from '@duckrow/domain/members';
 import { shiftDate, type PlainDate } from '@duckrow/domain/time/dates';
 import type { Instant } from '@duckrow/domain/time/instants';
@@ -91,8 +92,7 @@ function lockedTerms(edited: Competition | undefined): Terms | undefined {
 /** Parents stay in a race when a second child joins, for as long as its participants are left alone. */
 function mayRace(ids: string[], members: Member[], racingIds: string[] = []): boolean {
   const eligible = eligibleIds(members);
-  const isUnchanged = ids.length === racingIds.length && ids.every((id) => racingIds.includes(id));
-  return isUnchanged || ids.every((id) => eligible.includes(id));
+  return haveSameItems(ids, racingIds) || ids.every((id) => eligible.includes(id));
 }
 
 export function competitionFormSchema(

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addTask } from '../../../../test/factories/tasks';
 import { phoneOf } from '../../../../test/phone/fake-phone';
-import { bodyOf, familyOfTwo, joinAsChild, PASSWORD } from '../../../../test/server/people';
+import { bodyOf, familyOfFour, familyOfTwo, joinAsChild, PASSWORD } from '../../../../test/server/people';
 import { signIn } from '../session/enter';
 import { deleteMyData } from './delete-my-data';
 
@@ -94,4 +94,13 @@ test('someone else’s unsent photo keeps waiting on a shared phone', async () =
   await deleteMyData(phone.client);
 
   expect(phone.state().strandedWrites).toMatchObject([{ memberId: child.id }]);
+});
+
+test('a parent who has unknowingly become the last does not take the family with them', async () => {
+  const { parent, otherParent, child } = await familyOfFour();
+  const phone = await phoneOf(parent);
+  await otherParent.delete('/me');
+
+  await expect(deleteMyData(phone.client)).rejects.toMatchObject({ code: 'last-parent' });
+  expect((await child.get('/me')).status).toBe(200);
 });

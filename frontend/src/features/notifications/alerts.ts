@@ -1,6 +1,5 @@
 import { deadlineAlerts, type Deadline } from '@duckrow/domain/deadlines';
 import type { JobWeek } from '@duckrow/domain/jobs/jobs';
-import { buildRota } from '@duckrow/domain/jobs/rota';
 import { warningsBetween } from '@duckrow/domain/jobs/warnings';
 import type { ItemLink } from '@duckrow/domain/notifications';
 import { toSchoolDate, type SchoolDate } from '@duckrow/domain/periods';
@@ -10,6 +9,7 @@ import type { Instant } from '@duckrow/domain/time/instants';
 import { dateAt, instantAt } from '@duckrow/domain/time/zones';
 import { bagReminderAt, type TimetableDay } from '@duckrow/domain/timetable';
 import { listRecords, type Records } from '../../store/records';
+import { rotaOf } from '../jobs/rota-of';
 
 type Subject =
   | { topic: 'jobs'; week: JobWeek }
@@ -27,7 +27,7 @@ interface Span {
 }
 
 function alertsOfJobs(records: Records, { zone, from, until }: Span): Alert[] {
-  const rota = buildRota(listRecords(records, 'jobs'), listRecords(records, 'jobWeeks'), zone);
+  const rota = rotaOf(records, zone);
   return warningsBetween(rota, from, until).map((week) => ({
     topic: 'jobs',
     week,

@@ -2,7 +2,7 @@ import type { CollectionName, Origin } from '@duckrow/domain/records';
 import type { ParseKeys } from 'i18next';
 import type { Draft, Records } from '../../store/records';
 
-export interface WriteRequest {
+interface WriteRequest {
   method: 'POST' | 'PUT' | 'PATCH';
   url: string;
   data: Record<string, unknown>;

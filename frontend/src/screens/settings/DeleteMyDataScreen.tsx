@@ -41,7 +41,7 @@ export function DeleteMyDataScreen(): ReactNode {
           action: t('myData.confirm'),
         }));
       if (!isSure) return;
-      await deleteMyData(client);
+      await deleteMyData(client, { withFamily: isLastParent });
       showSuccess(t('myData.deleted'));
     },
   });

@@ -1,10 +1,11 @@
 import { applyJobEdit, buildJob } from '@duckrow/domain/jobs/edits';
 import type { JobEdit, JobWeek, NewJob } from '@duckrow/domain/jobs/jobs';
 import { applyTryToWeek } from '@duckrow/domain/jobs/progress';
-import { buildRota, findWeekByJobId, type Rota } from '@duckrow/domain/jobs/rota';
+import { findWeekByJobId, type Rota } from '@duckrow/domain/jobs/rota';
 import type { Origin } from '@duckrow/domain/records';
 import type { Submission } from '@duckrow/domain/submissions';
-import { findRecord, listRecords, type Draft } from '../../../store/records';
+import { findRecord, type Draft } from '../../../store/records';
+import { rotaOf } from '../../jobs/rota-of';
 import type { Edit, WriteKinds } from '../write-kind';
 
 export interface JobWrites {
@@ -13,8 +14,8 @@ export interface JobWrites {
   excuseJobWeek: Pick<JobWeek, 'id' | 'jobId' | 'weekOf' | 'excused'>;
 }
 
-function rotaOf({ records }: Draft, { family, member }: Origin): Rota {
-  return buildRota(listRecords(records, 'jobs'), listRecords(records, 'jobWeeks'), family.timezone, member);
+function rotaInDraft({ records }: Draft, { family, member }: Origin): Rota {
+  return rotaOf(records, family.timezone, member);
 }
 
 export const jobWrites: WriteKinds<JobWrites> = {
@@ -31,7 +32,7 @@ export const jobWrites: WriteKinds<JobWrites> = {
     show: (draft, { id, changes }, origin) => {
       const before = findRecord(draft.records, 'jobs', id);
       if (!before) return;
-      const { job, weeks } = applyJobEdit(rotaOf(draft, origin), before, changes, origin.now);
+      const { job, weeks } = applyJobEdit(rotaInDraft(draft, origin), before, changes, origin.now);
       draft.put('jobs', job);
       for (const week of weeks) draft.put('jobWeeks', week);
     },
@@ -48,7 +49,7 @@ export const jobWrites: WriteKinds<JobWrites> = {
       data: { excused },
     }),
     show: (draft, { jobId, weekOf, excused }, origin) => {
-      const week = findWeekByJobId(rotaOf(draft, origin), jobId, weekOf);
+      const week = findWeekByJobId(rotaInDraft(draft, origin), jobId, weekOf);
       if (week) draft.put('jobWeeks', { ...week, excused });
     },
     words: ({ jobId }, records) => [findRecord(records, 'jobs', jobId)?.title],
@@ -59,6 +60,6 @@ export const jobWrites: WriteKinds<JobWrites> = {
 export function showJobProof(draft: Draft, submission: Submission, origin: Origin): void {
   const { itemId, weekOf, childId } = submission;
   if (!weekOf) return;
-  const week = findWeekByJobId(rotaOf(draft, origin), itemId, weekOf);
+  const week = findWeekByJobId(rotaInDraft(draft, origin), itemId, weekOf);
   if (week?.childId === childId) draft.put('jobWeeks', applyTryToWeek(week, submission));
 }

@@ -1,4 +1,4 @@
-import { inRows } from './grid';
+import { inRows } from './lists';
 
 test('the last row is padded to the length of the others', () => {
   expect(inRows(['a', 'b', 'c'], 2)).toStrictEqual([
