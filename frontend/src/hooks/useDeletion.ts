@@ -34,6 +34,8 @@ export function useDeletion({ route, id, name, consequence, onDeleted }: Deletio
     });
     if (!isSure) return;
     await deleteRecord(client, route, id);
+    // The user may have moved on while a slow call was under way.
+    if (!navigation.isFocused()) return;
     if (onDeleted) onDeleted();
     else navigation.goBack();
   });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, tones } from '../../theme/colors';
 import { radius, TOUCH_TARGET } from '../../theme/layout';
 import { Icon, type IconName } from './Icon';
@@ -12,17 +12,31 @@ interface Props {
   /** The screen's main action, in solid rose. */
   isMain?: boolean;
   isDisabled?: boolean;
+  isBusy?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, isMain = false, isDisabled = false }: Props): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  isMain = false,
+  isDisabled = false,
+  isBusy = false,
+}: Props): ReactNode {
+  const ink = isMain ? colors.onSolid : colors.text;
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       style={[styles.circle, isMain && styles.main]}
     >
-      <Icon name={icon} size={isMain ? 28 : 22} color={isMain ? colors.onSolid : colors.text} />
+      {isBusy ? (
+        <ActivityIndicator color={ink} aria-hidden />
+      ) : (
+        <Icon name={icon} size={isMain ? 28 : 22} color={ink} />
+      )}
     </Touchable>
   );
 }

@@ -17,6 +17,7 @@ export function EditOrDeleteMenu({ deletion, onEdit, others = [] }: Props): Reac
   return (
     <Menu
       label={t('common.more')}
+      isBusy={remove.isBusy}
       items={[
         { label: t('common.edit'), icon: 'pencil', tone: 'blue', onPress: onEdit },
         ...others,

@@ -19,10 +19,11 @@ interface Props {
   items: MenuItem[];
   /** A menu of things to add, under a rose plus. Any other is under three dots. */
   adds?: boolean;
+  isBusy?: boolean;
 }
 
 /** A round button that opens a sheet of actions. */
-export function Menu({ label, items, adds = false }: Props): ReactNode {
+export function Menu({ label, items, adds = false, isBusy }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function choose(item: MenuItem): void {
@@ -35,6 +36,7 @@ export function Menu({ label, items, adds = false }: Props): ReactNode {
       <IconButton
         icon={adds ? 'add' : 'ellipsis-horizontal'}
         isMain={adds}
+        isBusy={isBusy}
         label={label}
         onPress={() => setIsOpen(true)}
       />

@@ -4,14 +4,14 @@ import { ActivityIndicator } from 'react-native';
 import { tones } from '../../theme/colors';
 import { space } from '../../theme/layout';
 
-export function Spinner(): ReactNode {
+export function Spinner({ size = 'large' }: { size?: 'small' | 'large' }): ReactNode {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
-      size="large"
+      size={size}
       color={tones.rose.solid}
       accessibilityLabel={t('common.loading')}
-      style={{ margin: space.lg }}
+      style={{ margin: space.md }}
     />
   );
 }

@@ -8,14 +8,9 @@ import { useChoice, type ChoiceProps } from './useChoice';
 
 interface Props<Values extends FieldValues> extends ChoiceProps<Values, string | number> {
   options: Option<string | number>[];
-  isLocked?: boolean;
 }
 
-export function ChipField<Values extends FieldValues>({
-  options,
-  isLocked,
-  ...field
-}: Props<Values>): ReactNode {
+export function ChipField<Values extends FieldValues>({ options, ...field }: Props<Values>): ReactNode {
   const { role, isChosen, choose, error } = useChoice<Values, string | number>(field);
   return (
     <Field label={field.label} hint={field.hint} error={error}>
@@ -26,7 +21,6 @@ export function ChipField<Values extends FieldValues>({
             role={role}
             label={label}
             isChosen={isChosen(value)}
-            isDisabled={isLocked}
             onPress={() => choose(value)}
           />
         ))}

@@ -11,7 +11,7 @@ export function DeleteButton(record: Deletion): ReactNode {
     <IconButton
       icon="trash-outline"
       label={t('common.delete')}
-      isDisabled={deletion.isBusy}
+      isBusy={deletion.isBusy}
       onPress={deletion.run}
     />
   );

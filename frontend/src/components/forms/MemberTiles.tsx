@@ -14,10 +14,9 @@ interface Props {
   role: 'checkbox' | 'radio';
   isChosen: (id: string) => boolean;
   onChoose: (id: string) => void;
-  isLocked?: boolean;
 }
 
-export function MemberTiles({ members, role, isChosen, onChoose, isLocked }: Props): ReactNode {
+export function MemberTiles({ members, role, isChosen, onChoose }: Props): ReactNode {
   return (
     <Inline>
       {members.map(({ id, displayName, avatarColor }) => (
@@ -26,7 +25,6 @@ export function MemberTiles({ members, role, isChosen, onChoose, isLocked }: Pro
           role={role}
           aria-label={displayName}
           aria-checked={isChosen(id)}
-          disabled={isLocked}
           onPress={() => onChoose(id)}
           style={[styles.tile, isChosen(id) && styles.chosen]}
         >

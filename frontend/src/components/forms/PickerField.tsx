@@ -14,14 +14,13 @@ import { Field, useField, type FieldProps } from './Field';
 import { inputBox } from './input-box';
 
 type Props<Values extends FieldValues> = FieldProps<Values, string> &
-  Pick<DatePickerProps, 'mode' | 'minimum' | 'maximum'> & { isLocked?: boolean };
+  Pick<DatePickerProps, 'mode' | 'minimum' | 'maximum'>;
 
 /** A date (`YYYY-MM-DD`) or a time of day (`HH:mm`), chosen in the system's picker. */
 export function PickerField<Values extends FieldValues>({
   mode,
   minimum,
   maximum,
-  isLocked = false,
   ...field
 }: Props<Values>): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +47,6 @@ export function PickerField<Values extends FieldValues>({
     <Field label={field.label} hint={field.hint ?? zoneHint} error={error}>
       <Touchable
         aria-label={`${field.label}: ${shown}`}
-        disabled={isLocked}
         onPress={open}
         style={[inputBox.box, styles.box, error !== undefined && inputBox.wrong]}
       >

@@ -6,7 +6,7 @@ import { colors, sceneColors } from '../../theme/colors';
 import { MIRRORED } from '../../theme/layout';
 import { DuckShape } from './Duck';
 
-export interface Swimmer {
+interface Swimmer {
   color: string;
   size: number;
 }

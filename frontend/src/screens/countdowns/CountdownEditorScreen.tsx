@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/design/Card';
 import { Screen } from '../../components/design/Screen';
-import { GoneScreen } from '../../components/feedback/GoneScreen';
 import { DeleteButton } from '../../components/forms/DeleteButton';
 import { PickerField } from '../../components/forms/PickerField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -31,7 +30,6 @@ export function CountdownEditorScreen({ route }: ScreenProps<'CountdownEditor'>)
         : outbox.add('createCountdown', { ...details, id: services.system.newId() }),
   });
   const { control } = editor;
-  if (id && !countdown) return <GoneScreen title={t('countdowns.edit')} />;
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { sortBy } from '@duckrow/domain/lists';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/design/Button';
 import { Card } from '../../components/design/Card';
@@ -8,7 +8,8 @@ import { ListScreen } from '../../components/design/ListScreen';
 import { Text } from '../../components/design/Text';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
-import { useChildren, useRecord, useRecords } from '../../hooks/useRecords';
+import { useChosenChild } from '../../hooks/useChosenChild';
+import { useChildren, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsParent } from '../../providers/membership-context';
 import { DeadlineRow } from './DeadlineRow';
@@ -17,9 +18,8 @@ export function DeadlinesScreen({ route, navigation }: ScreenProps<'Deadlines'>)
   const { t } = useTranslation();
   const isParent = useIsParent();
   const hasChildren = useChildren().length > 0;
-  const [chosenId, setChosenId] = useState(route.params?.childId ?? null);
-  const child = useRecord('members', chosenId);
-  const deadlines = useRecords('deadlines').filter((deadline) => !child || deadline.childId === child.id);
+  const [childId, setChildId] = useChosenChild(route.params?.childId);
+  const deadlines = useRecords('deadlines').filter((deadline) => !childId || deadline.childId === childId);
   const byDueDate = sortBy(deadlines, (deadline) => deadline.dueAt + deadline.title);
   const toDo = byDueDate.filter((deadline) => !deadline.done);
   const done = byDueDate.filter((deadline) => deadline.done);
@@ -27,7 +27,7 @@ export function DeadlinesScreen({ route, navigation }: ScreenProps<'Deadlines'>)
   return (
     <ListScreen
       title={t('deadlines.title')}
-      above={isParent && <ChildFilter childId={child?.id ?? null} onChange={setChosenId} />}
+      above={isParent && <ChildFilter childId={childId} onChange={setChildId} />}
       items={[...toDo, ...done]}
       keyOf={(deadline) => deadline.id}
       renderItem={(deadline) => (
@@ -45,7 +45,7 @@ export function DeadlinesScreen({ route, navigation }: ScreenProps<'Deadlines'>)
           <Button
             icon="add"
             label={t('deadlines.add')}
-            onPress={() => navigation.navigate('DeadlineEditor', { childId: child?.id })}
+            onPress={() => navigation.navigate('DeadlineEditor', { childId: childId ?? undefined })}
           />
         )
       }

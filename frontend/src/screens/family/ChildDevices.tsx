@@ -6,6 +6,7 @@ import { IconWell } from '../../components/design/IconWell';
 import { Row } from '../../components/design/Row';
 import { Section } from '../../components/design/Section';
 import { useConfirm } from '../../components/feedback/DialogProvider';
+import { Spinner } from '../../components/feedback/Spinner';
 import { showSuccess } from '../../components/feedback/toasts';
 import { useAction } from '../../hooks/useAction';
 import { useClient } from '../../providers/client-context';
@@ -42,6 +43,7 @@ export function ChildDevices({ childId }: { childId: string }): ReactNode {
           title={t('member.signOutDevices')}
           detail={t('member.signOutDevicesDetail')}
           leading={<IconWell icon="log-out" tone="amber" />}
+          trailing={signOut.isBusy && <Spinner size="small" />}
           onPress={signOut.run}
         />
       </Card>

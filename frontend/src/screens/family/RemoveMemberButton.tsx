@@ -24,7 +24,7 @@ export function RemoveMemberButton({ member }: { member: Member }): ReactNode {
     });
     if (!isSure) return;
     await deleteRecord(client, '/members', member.id);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

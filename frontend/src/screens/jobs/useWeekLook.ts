@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PillProps } from '../../components/design/Pill';
 import { useNow } from '../../hooks/useTime';
 import { useFamily, useMe } from '../../providers/membership-context';
+import { STATUS_LOOKS } from '../proof/ProofStatusPill';
 
 /** How a week stands, in the reader's words. No two share an icon, since a small mark shows no word. */
 export function useWeekLook(): (week: JobWeek) => PillProps {
@@ -13,10 +14,10 @@ export function useWeekLook(): (week: JobWeek) => PillProps {
   const now = useNow();
 
   const looks: Record<WeekLabel, PillProps> = {
-    toDo: { icon: 'ellipse-outline', tone: 'plain', label: t(`status.${role}.open`) },
-    sent: { icon: 'time', tone: 'blue', label: t(`status.${role}.submitted`) },
-    approved: { icon: 'checkmark', tone: 'green', label: t(`status.${role}.approved`) },
-    declined: { icon: 'refresh', tone: 'amber', label: t(`status.${role}.declined`) },
+    toDo: { ...STATUS_LOOKS.open, label: t(`status.${role}.open`) },
+    sent: { ...STATUS_LOOKS.submitted, label: t(`status.${role}.submitted`) },
+    approved: { ...STATUS_LOOKS.approved, label: t(`status.${role}.approved`) },
+    declined: { ...STATUS_LOOKS.declined, label: t(`status.${role}.declined`) },
     overdue: { icon: 'alert', tone: 'red', label: t('jobs.label.overdue') },
     missed: { icon: 'close', tone: 'red', label: t('jobs.label.missed') },
     sentLate: { icon: 'hourglass', tone: 'blue', label: t('jobs.label.sentLate') },

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/design/Card';
 import { Screen } from '../../components/design/Screen';
-import { GoneScreen } from '../../components/feedback/GoneScreen';
 import { Notice } from '../../components/feedback/Notice';
 import { ChipField } from '../../components/forms/ChipField';
 import { DeleteButton } from '../../components/forms/DeleteButton';
@@ -31,7 +30,6 @@ export function PeriodEditorScreen({ route }: ScreenProps<'PeriodEditor'>): Reac
         : outbox.add('createPeriod', { ...details, id: services.system.newId() }),
   });
   const { control } = editor;
-  if (id && !period) return <GoneScreen title={t('periods.edit')} />;
 
   return (
     <Screen

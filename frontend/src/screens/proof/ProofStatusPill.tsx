@@ -6,7 +6,7 @@ import { WaitingPill } from '../../components/feedback/WaitingPill';
 import { keptFileName } from '../../features/media/kept-path';
 import { useMe } from '../../providers/membership-context';
 
-const LOOKS = {
+export const STATUS_LOOKS = {
   open: { icon: 'ellipse-outline', tone: 'plain' },
   submitted: { icon: 'time', tone: 'blue' },
   approved: { icon: 'checkmark', tone: 'green' },
@@ -18,5 +18,5 @@ export function ProofStatusPill({ status, photoPath }: Pick<ProofState, 'status'
   const { t } = useTranslation();
   const { role } = useMe();
   if (photoPath && keptFileName(photoPath)) return <WaitingPill hasFile />;
-  return <Pill {...LOOKS[status]} label={t(`status.${role}.${status}`)} />;
+  return <Pill {...STATUS_LOOKS[status]} label={t(`status.${role}.${status}`)} />;
 }

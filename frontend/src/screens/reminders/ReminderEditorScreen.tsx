@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/design/Card';
 import { Screen } from '../../components/design/Screen';
-import { GoneScreen } from '../../components/feedback/GoneScreen';
 import { DeleteButton } from '../../components/forms/DeleteButton';
 import { MemberField } from '../../components/forms/MemberField';
 import { PickerField } from '../../components/forms/PickerField';
@@ -27,7 +26,6 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): 
     editor.setValue('audioPath', audioPath, { shouldDirty: true, shouldValidate: true }),
   );
   const { control } = editor;
-  if (id && !reminder) return <GoneScreen title={t('reminders.edit')} />;
 
   return (
     <Screen

@@ -1,12 +1,13 @@
 import { sortBy } from '@duckrow/domain/lists';
 import { isRewardOwed } from '@duckrow/domain/tasks';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/design/Card';
 import { ChildFilter } from '../../components/design/ChildFilter';
 import { ListScreen } from '../../components/design/ListScreen';
 import { Text } from '../../components/design/Text';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { useChosenChild } from '../../hooks/useChosenChild';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsParent } from '../../providers/membership-context';
@@ -15,7 +16,7 @@ import { EarnedRewardRow } from './RewardRow';
 export function RewardsScreen({ route }: ScreenProps<'Rewards'>): ReactNode {
   const { t } = useTranslation();
   const isParent = useIsParent();
-  const [childId, setChildId] = useState(route.params?.childId ?? null);
+  const [childId, setChildId] = useChosenChild(route.params?.childId);
   const approved = useRecords('tasks').filter(
     (task) => task.status === 'approved' && (!childId || task.childId === childId),
   );

@@ -3,6 +3,7 @@ import {
   addTasks,
   childWithSixTasks,
   childWithTask,
+  sendProof,
   submitAndApprove,
 } from '../../../../test/factories/tasks';
 import { openAppAs, press, type } from '../../../../test/phone/render-app';
@@ -81,4 +82,33 @@ test('approved work can be assigned again without typing', async () => {
       expect.objectContaining({ title: task.title, status: 'open' }),
     ),
   );
+});
+
+test('a child who is removed while the editor is open is no longer picked', async () => {
+  const { parent, sibling } = await familyOfFour();
+  const phone = await openAppAs(parent);
+  await startTask('Rake the leaves');
+  await press('Leo', 'checkbox');
+  await parent.delete(`/members/${sibling.id}`);
+  await waitFor(() => expect(phone.shown('members')).toHaveLength(3));
+
+  await press('Save task');
+
+  expect(await screen.findByText('Pick at least 1.')).toBeOnTheScreen();
+});
+
+test('a photo that arrives during an edit puts the reward back, and the title is still saved', async () => {
+  const { parent, child, task } = await childWithTask();
+  await openAppAs(parent);
+  await press(/Tidy your room/);
+  await press('More');
+  await press('Edit');
+  await type('Task', 'Tidy the attic');
+  await type('Reward', 'A raisin');
+  await sendProof(child, task);
+  await screen.findByDisplayValue('Ice cream');
+
+  await press('Save task');
+
+  await waitFor(async () => expect(await child.list('/tasks')).toMatchObject([{ title: 'Tidy the attic' }]));
 });

@@ -1,6 +1,6 @@
 import { idField, refusal } from '@duckrow/domain/fields';
 import { isRewardLocked, taskDetailsSchema } from '@duckrow/domain/tasks';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Card } from '../../components/design/Card';
@@ -48,7 +48,12 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactNod
         await outbox.add('createTask', { ...details, id: services.system.newId(), childId: each });
     },
   });
-  const { control } = editor;
+  const { control, resetField } = editor;
+
+  // A photo can arrive while the editor is open, and a changed reward would then have the whole edit refused.
+  useEffect(() => {
+    if (isLocked) resetField('reward');
+  }, [isLocked, resetField]);
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { MAX_ACTIVE_TASKS } from '@duckrow/domain/tasks';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/design/Card';
 import { ChildFilter } from '../../components/design/ChildFilter';
@@ -10,6 +10,7 @@ import { Screen } from '../../components/design/Screen';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NoChildrenYet } from '../../components/feedback/NoChildrenYet';
 import { activeTasksOf } from '../../features/tasks/active-tasks';
+import { useChosenChild } from '../../hooks/useChosenChild';
 import { useChildren, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsParent, useMe } from '../../providers/membership-context';
@@ -22,7 +23,7 @@ export function TasksScreen({ route, navigation }: ScreenProps<'Tasks'>): ReactN
   const isParent = useIsParent();
   const children = useChildren();
   const allTasks = useRecords('tasks');
-  const [chosenId, setChosenId] = useState(route.params?.childId ?? null);
+  const [chosenId, setChosenId] = useChosenChild(route.params?.childId);
   const childId = isParent ? (chosenId ?? children[0]?.id) : me.id;
 
   if (!childId) {

@@ -1,6 +1,6 @@
 import type { ApprovedWork } from '@duckrow/domain/submissions';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/design/Card';
 import { ChildFilter } from '../../components/design/ChildFilter';
@@ -10,6 +10,7 @@ import { Thumbnail } from '../../components/design/Photo';
 import { Row } from '../../components/design/Row';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { HistoryProgress } from '../../components/feedback/HistoryProgress';
+import { useChosenChild } from '../../hooks/useChosenChild';
 import { useHistory } from '../../hooks/useHistory';
 import { useRecord } from '../../hooks/useRecords';
 import { dotted } from '../../i18n/formats';
@@ -49,7 +50,7 @@ function WorkCard({ work }: { work: ApprovedWork }): ReactNode {
 export function WorkHistoryScreen({ route }: ScreenProps<'WorkHistory'>): ReactNode {
   const { t } = useTranslation();
   const isParent = useIsParent();
-  const [childId, setChildId] = useState(route.params?.childId ?? null);
+  const [childId, setChildId] = useChosenChild(route.params?.childId);
   const history = useHistory<ApprovedWork>('/submissions/history', { childId }, (work) => work.reviewedAt);
 
   return (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
-import { isUnsent } from '../../features/outbox/queued-write';
 import { useAppState } from '../../hooks/useAppState';
 import { useDiscard } from '../outbox/useDiscard';
 
@@ -10,7 +9,7 @@ export function StrandedWritesNotice(): ReactNode {
   const { t } = useTranslation();
   const writes = useAppState((state) => state.strandedWrites);
   const discard = useDiscard();
-  const count = writes.filter(isUnsent).length;
+  const count = writes.length;
   if (count === 0) return null;
   return (
     <Notice

@@ -12,6 +12,7 @@ import { FailureNotice } from '../../../components/feedback/FailureNotice';
 import { Spinner } from '../../../components/feedback/Spinner';
 import { ZoneNotice } from '../../../components/feedback/ZoneNotice';
 import { buildBoard } from '../../../features/jobs/board';
+import { useChosenChild } from '../../../hooks/useChosenChild';
 import { useChildren } from '../../../hooks/useRecords';
 import { useNow } from '../../../hooks/useTime';
 import type { ScreenProps } from '../../../navigation/stack';
@@ -30,10 +31,10 @@ export function JobsScreen({ route, navigation }: ScreenProps<'Jobs'>): ReactNod
   const children = useChildren();
   const rota = useRota();
   const now = useNow();
-  const [chosenId, setChosenId] = useState(route.params?.childId ?? null);
+  const [chosenId, setChosenId] = useChosenChild(route.params?.childId);
   const [chosenWeek, setChosenWeek] = useState<PlainDate | null>(null);
 
-  const childId = isParent ? children.find(({ id }) => id === chosenId)?.id : me.id;
+  const childId = isParent ? (chosenId ?? undefined) : me.id;
   const thisWeek = weekAt(now, rota.zone);
   const weekOf = chosenWeek ?? thisWeek;
   const { weeks, isLoading, error, retry } = useWeeksOf(rota, weekOf);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/design/Card';
@@ -85,7 +85,10 @@ function JobForm(start: JobEditorStart): ReactNode {
 export function JobEditorScreen({ route }: ScreenProps<'JobEditor'>): ReactNode {
   const { id, childId, starter } = route.params ?? {};
   const { t } = useTranslation();
-  const job = useRecord('jobs', id);
+  const current = useRecord('jobs', id);
+  // What has been typed stays, even if the other parent deletes the job meanwhile.
+  const [opened] = useState(current);
+  const job = current ?? opened;
   if (id && !job) return <GoneScreen title={t('jobs.editor.edit')} />;
   return <JobForm job={job} childId={childId} starter={starter} />;
 }
