@@ -26,8 +26,8 @@ export const emailField = z
   .max(254)
   .pipe(z.email({ pattern: z.regexes.unicodeEmail }));
 
-// Keyboards differ in how they compose an accented letter; the password must match on all of them.
-const typedPassword = z.string().normalize('NFC').max(MAX_PASSWORD_LENGTH);
+// Keyboards differ in how they write an accented letter, a space or a digit; the password must match on all of them.
+const typedPassword = z.string().normalize('NFKC').max(MAX_PASSWORD_LENGTH);
 const chosenPassword = typedPassword.min(MIN_PASSWORD_LENGTH);
 
 export const signUpSchema = z.object({ email: emailField, password: chosenPassword });
