@@ -71,6 +71,6 @@ export async function tourFirstDay(phone, language, onStop) {
   await phone.row(t('home.firstSteps.children.title')).click();
   await phone.fill({ [t('member.name')]: 'Ada' });
   await phone.tap(t('member.addChild'));
-  await phone.row(t('outbox.open')).click();
+  await phone.text(t('outbox.open')).click();
   await onStop('outbox');
 }
