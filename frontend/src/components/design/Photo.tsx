@@ -17,6 +17,8 @@ interface Props {
   size?: 'thumb' | 'full';
   fit?: 'cover' | 'contain';
   style?: StyleProp<ViewStyle>;
+  /** Receives the photo's width over its height, once it has loaded. */
+  onShape?: (aspectRatio: number) => void;
 }
 
 function usePhotoSource(path: string, size: 'thumb' | 'full'): ImageSource {
@@ -29,7 +31,7 @@ function usePhotoSource(path: string, size: 'thumb' | 'full'): ImageSource {
   }, [server, files, token, path, size]);
 }
 
-export function Photo({ path, label = '', size = 'thumb', fit = 'cover', style }: Props): ReactNode {
+export function Photo({ path, label = '', size = 'thumb', fit = 'cover', style, onShape }: Props): ReactNode {
   const source = usePhotoSource(path, size);
   const isOffline = useAppState((state) => state.isOffline);
   // A photo that failed gets a new key, and so another try, once there is a connection.
@@ -39,6 +41,7 @@ export function Photo({ path, label = '', size = 'thumb', fit = 'cover', style }
       <Icon name={isOffline ? 'cloud-offline-outline' : 'image-outline'} color={colors.fieldLine} />
       <Image
         key={String(failedPath === path && !isOffline)}
+        onLoad={({ source: { width, height } }) => onShape?.(width / height)}
         onError={() => setFailedPath(path)}
         source={source}
         recyclingKey={path}

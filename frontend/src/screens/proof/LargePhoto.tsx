@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/design/Icon';
@@ -8,22 +8,22 @@ import { Touchable } from '../../components/design/Touchable';
 import { colors } from '../../theme/colors';
 import { radius, space } from '../../theme/layout';
 
-interface Props {
-  path: string;
-  title: string;
-  fit?: 'cover' | 'contain';
-}
+const TALLEST = 3 / 4;
+const WIDEST = 4 / 3;
 
 /** A photo across the screen, which opens full screen when tapped. */
-export function LargePhoto({ path, title, fit }: Props): ReactNode {
+export function LargePhoto({ path, title }: { path: string; title: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The frame follows the photo, so that nothing a verdict might rest on is cropped away.
+  const [shape, setShape] = useState(1);
+  const aspectRatio = Math.min(Math.max(shape, TALLEST), WIDEST);
   return (
     <Touchable
       aria-label={t('photo.open', { title })}
       onPress={() => navigation.navigate('Photo', { path, title })}
     >
-      <Photo path={path} size="full" fit={fit} style={styles.photo} />
+      <Photo path={path} size="full" onShape={setShape} style={{ width: '100%', aspectRatio }} />
       <View style={styles.corner}>
         <Icon name="expand" size={18} color={colors.onSolid} />
       </View>
@@ -32,7 +32,6 @@ export function LargePhoto({ path, title, fit }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 1.15 },
   corner: {
     position: 'absolute',
     bottom: space.md,

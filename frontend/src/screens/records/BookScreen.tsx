@@ -37,7 +37,7 @@ export function BookScreen({ route, navigation }: ScreenProps<'Book'>): ReactNod
         )
       }
     >
-      <LargePhoto fit="contain" path={book.coverPath} title={book.title} />
+      <LargePhoto path={book.coverPath} title={book.title} />
       <Card hasRows>
         <Row
           leading={<IconWell icon="book" tone="green" />}
