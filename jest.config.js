@@ -61,4 +61,9 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts', '<rootDir>/test/phone/jest-setup.ts'],
 });
 
-module.exports = { testTimeout: 60_000, projects: [server, appLogic, phone('ios'), phone('android')] };
+module.exports = {
+  testTimeout: 60_000,
+  // On two cores Jest would otherwise run every suite in one process, whose heap only grows.
+  workerIdleMemoryLimit: '1GB',
+  projects: [server, appLogic, phone('ios'), phone('android')],
+};
