@@ -48,24 +48,32 @@ export function PhotoReview({ submission, progress, lastVerdict, whenDecided, on
     <TextField control={form.control} name="comment" kind="note" label={t('review.comment')} />
   );
 
+  // A tall photo can push the points' switch out of sight, so the footer names them too.
   const verdictButtons = (
-    <Inline>
-      <Button
-        grows
-        look="outline"
-        label={t('review.decline')}
-        onPress={() => setIsDeclining(true)}
-        isBusy={declined.isBusy}
-      />
-      <Button
-        grows
-        tone="green"
-        icon="checkmark"
-        label={t('review.approve')}
-        onPress={form.submit}
-        isBusy={approved.isBusy}
-      />
-    </Inline>
+    <>
+      {points.chosen && (
+        <Text variant="support" numberOfLines={1} isCentred>
+          {dotted(t('common.plusPoints', { points: points.chosen.points }), points.chosen.name)}
+        </Text>
+      )}
+      <Inline>
+        <Button
+          grows
+          look="outline"
+          label={t('review.decline')}
+          onPress={() => setIsDeclining(true)}
+          isBusy={declined.isBusy}
+        />
+        <Button
+          grows
+          tone="green"
+          icon="checkmark"
+          label={t('review.approve')}
+          onPress={form.submit}
+          isBusy={approved.isBusy}
+        />
+      </Inline>
+    </>
   );
 
   return (
