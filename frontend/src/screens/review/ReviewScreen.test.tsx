@@ -1,4 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
+import { addCompetition } from '../../../../test/factories/competitions';
+import { childWithJob, sendJobProof } from '../../../../test/factories/jobs';
+import { NEXT_WEEK } from '../../../../test/factories/rotas';
 import { addTask, approve, childWithWaitingPhoto, sendProof } from '../../../../test/factories/tasks';
 import { openAppAs, press } from '../../../../test/phone/render-app';
 import { bodyOf, familyOfFour, familyOfTwo } from '../../../../test/server/people';
@@ -87,4 +91,21 @@ test('a photo that was held up shows when it was taken and when it arrived', asy
   await press('Review');
 
   expect(await screen.findByText('Taken yesterday 17:30, arrived today 09:00.')).toBeOnTheScreen();
+});
+
+test('a weekly job offers the activity that was logged with it last time', async () => {
+  const { parent, child, job } = await childWithJob();
+  const competition = await bodyOf(addCompetition(parent, [child, parent]));
+  const points = {
+    id: randomUUID(),
+    competitionId: competition.id,
+    activityId: competition.activities[0].id,
+  };
+  await approve(parent, await bodyOf(sendJobProof(child, job)), { points });
+  await sendJobProof(child, job, { weekOf: NEXT_WEEK });
+  await openAppAs(parent);
+
+  await press('Review');
+
+  expect(await screen.findByRole('switch', { name: 'Also log Tidy up +10' })).toBeChecked();
 });
