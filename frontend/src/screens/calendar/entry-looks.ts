@@ -1,6 +1,7 @@
 import type { IconName } from '../../components/design/Icon';
 import type { CalendarEntry, EntryKind } from '../../features/calendar/entry';
 import type { Tone } from '../../theme/colors';
+import { FEATURE_LOOKS } from '../../theme/feature-looks';
 
 interface Look {
   icon: IconName;
@@ -8,12 +9,13 @@ interface Look {
 }
 
 export const KIND_LOOKS: Record<EntryKind, Look> = {
-  job: { icon: 'repeat', tone: 'blue' },
-  deadline: { icon: 'school', tone: 'amber' },
-  reminder: { icon: 'alarm', tone: 'purple' },
-  timetable: { icon: 'bag-handle', tone: 'plain' },
-  countdown: { icon: 'balloon', tone: 'rose' },
-  competition: { icon: 'trophy', tone: 'gold' },
+  job: FEATURE_LOOKS.jobs,
+  deadline: FEATURE_LOOKS.deadlines,
+  reminder: FEATURE_LOOKS.reminders,
+  countdown: FEATURE_LOOKS.countdowns,
+  // In their usual tones, the dots of these two would pass for a job's and a deadline's.
+  timetable: { ...FEATURE_LOOKS.bag, tone: 'plain' },
+  competition: { ...FEATURE_LOOKS.competitions, tone: 'gold' },
   period: { icon: 'calendar', tone: 'blue' },
   book: { icon: 'book', tone: 'green' },
 };

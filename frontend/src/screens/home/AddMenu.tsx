@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Menu } from '../../components/feedback/Menu';
+import { FEATURE_LOOKS } from '../../theme/feature-looks';
 
 const EDITORS = [
-  { screen: 'TaskEditor', icon: 'checkbox', tone: 'purple' },
-  { screen: 'JobEditor', icon: 'repeat', tone: 'blue' },
-  { screen: 'ReminderEditor', icon: 'alarm', tone: 'purple' },
-  { screen: 'DeadlineEditor', icon: 'school', tone: 'amber' },
-  { screen: 'CountdownEditor', icon: 'balloon', tone: 'rose' },
-  { screen: 'CompetitionEditor', icon: 'trophy', tone: 'amber' },
+  { screen: 'TaskEditor', ...FEATURE_LOOKS.tasks },
+  { screen: 'JobEditor', ...FEATURE_LOOKS.jobs },
+  { screen: 'ReminderEditor', ...FEATURE_LOOKS.reminders },
+  { screen: 'DeadlineEditor', ...FEATURE_LOOKS.deadlines },
+  { screen: 'CountdownEditor', ...FEATURE_LOOKS.countdowns },
+  { screen: 'CompetitionEditor', ...FEATURE_LOOKS.competitions },
 ] as const;
 
 export function AddMenu(): ReactNode {

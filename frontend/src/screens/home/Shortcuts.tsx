@@ -8,18 +8,19 @@ import { Section } from '../../components/design/Section';
 import { Text } from '../../components/design/Text';
 import { Touchable } from '../../components/design/Touchable';
 import { useIsParent } from '../../providers/membership-context';
+import { FEATURE_LOOKS } from '../../theme/feature-looks';
 import { space } from '../../theme/layout';
 
 const SHORTCUTS = [
-  { screen: 'Tasks', icon: 'checkbox', tone: 'purple' },
-  { screen: 'Jobs', icon: 'repeat', tone: 'blue' },
-  { screen: 'Rewards', icon: 'gift', tone: 'gold' },
-  { screen: 'Deadlines', icon: 'school', tone: 'amber' },
-  { screen: 'Timetable', icon: 'bag-handle', tone: 'blue' },
-  { screen: 'Reminders', icon: 'alarm', tone: 'purple' },
-  { screen: 'Countdowns', icon: 'balloon', tone: 'rose' },
-  { screen: 'WorkHistory', icon: 'albums', tone: 'green' },
-  { screen: 'Queue', icon: 'images', tone: 'rose' },
+  { screen: 'Tasks', ...FEATURE_LOOKS.tasks },
+  { screen: 'Jobs', ...FEATURE_LOOKS.jobs },
+  { screen: 'Rewards', ...FEATURE_LOOKS.rewards },
+  { screen: 'Deadlines', ...FEATURE_LOOKS.deadlines },
+  { screen: 'Timetable', ...FEATURE_LOOKS.bag },
+  { screen: 'Reminders', ...FEATURE_LOOKS.reminders },
+  { screen: 'Countdowns', ...FEATURE_LOOKS.countdowns },
+  { screen: 'WorkHistory', ...FEATURE_LOOKS.approvedWork },
+  { screen: 'Queue', ...FEATURE_LOOKS.photos },
 ] as const;
 
 /** The way to every feature that has no tab of its own. */

@@ -1,6 +1,6 @@
 import type { MemberEdit } from '@duckrow/domain/members';
-import { NOTIFICATION_TOPICS, type NotificationTopic } from '@duckrow/domain/notifications';
-import type { ComponentProps, ReactNode } from 'react';
+import { NOTIFICATION_TOPICS } from '@duckrow/domain/notifications';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/design/Card';
 import { IconWell } from '../../components/design/IconWell';
@@ -13,17 +13,7 @@ import { useAction } from '../../hooks/useAction';
 import { useAppState } from '../../hooks/useAppState';
 import { useClient } from '../../providers/client-context';
 import { useIsParent, useMe } from '../../providers/membership-context';
-
-const TOPIC_WELLS: Record<NotificationTopic, ComponentProps<typeof IconWell>> = {
-  reminders: { icon: 'alarm', tone: 'purple' },
-  bag: { icon: 'bag-handle', tone: 'blue' },
-  jobs: { icon: 'repeat', tone: 'green' },
-  deadlines: { icon: 'school', tone: 'amber' },
-  tasks: { icon: 'star', tone: 'gold' },
-  photos: { icon: 'camera', tone: 'blue' },
-  competitions: { icon: 'trophy', tone: 'amber' },
-  family: { icon: 'people', tone: 'rose' },
-};
+import { FEATURE_LOOKS } from '../../theme/feature-looks';
 
 export function NotificationSettings(): ReactNode {
   const { t } = useTranslation();
@@ -63,7 +53,7 @@ export function NotificationSettings(): ReactNode {
           <SwitchRow
             key={topic}
             title={t(`settings.topic.${topic}`)}
-            leading={<IconWell {...TOPIC_WELLS[topic]} />}
+            leading={<IconWell {...FEATURE_LOOKS[topic]} />}
             isOn={!me.mutedTopics.includes(topic)}
             onChange={() => edit({ mutedTopics: toggled(me.mutedTopics, topic) })}
           />
